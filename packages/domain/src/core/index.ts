@@ -1,5 +1,6 @@
 export * from './calendar';
 export * from './cases';
+export * from './exports';
 export * from './fields';
 export * from './figures';
 export * from './gst';

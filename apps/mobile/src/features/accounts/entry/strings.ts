@@ -1,0 +1,37 @@
+import { defineStrings } from '../../../platform';
+
+export const useText = defineStrings('entry', {
+  tagline: ['From the factory to the shop counter', 'फ़ैक्टरी से दुकान के काउंटर तक'],
+  signIn: ['Sign in', 'साइन इन करें'],
+  login: ['E-mail or user ID', 'ई-मेल या यूज़र आईडी'],
+  password: ['Password', 'पासवर्ड'],
+  checkBoth: ['Check your ID and password.', 'अपनी आईडी और पासवर्ड जाँचें।'],
+  unavailable: ['Sign-in unavailable, retry', 'साइन इन अभी उपलब्ध नहीं, फिर कोशिश करें'],
+  expired: ['Your session has ended. Sign in again', 'आपका सत्र समाप्त हो गया। फिर से साइन इन करें'],
+  issued: ['Your company issues accounts and resets passwords.', 'खाते और नए पासवर्ड आपकी कंपनी देती है।'],
+  changeServer: ['Change server', 'सर्वर बदलें'],
+  choosePassword: ['Choose your own password', 'अपना पासवर्ड चुनें'],
+  whyPassword: [
+    'The password that you were given works only to set your own.',
+    'आपको मिला पासवर्ड सिर्फ़ अपना पासवर्ड बनाने के लिए है।',
+  ],
+  current: ['Current password', 'मौजूदा पासवर्ड'],
+  next: ['New password', 'नया पासवर्ड'],
+  nextHint: ['At least 8 characters', 'कम से कम 8 अक्षर'],
+  changePassword: ['Change password', 'पासवर्ड बदलें'],
+  passwordChanged: ['Password changed', 'पासवर्ड बदल गया'],
+  setUp: ['Set up your company', 'अपनी कंपनी सेट करें'],
+  whySetUp: [
+    'These go on your invoices. The state decides which GST is charged.',
+    'ये आपके बिलों पर छपेंगे। राज्य से तय होता है कि कौन सा GST लगेगा।',
+  ],
+  companyName: ['Company name', 'कंपनी का नाम'],
+  gstin: ['GSTIN', 'GSTIN'],
+  start: ['Save and start', 'सहेजें और शुरू करें'],
+  connectTitle: ['Connect to your company', 'अपनी कंपनी से जुड़ें'],
+  serverAddress: ['Server address', 'सर्वर का पता'],
+  serverHint: ['Your company admin has it.', 'यह आपके कंपनी एडमिन के पास है।'],
+  connect: ['Connect', 'जुड़ें'],
+  needsHttps: ['Enter an address that starts with https://', 'https:// से शुरू होने वाला पता लिखें'],
+  noServer: ['Nothing answers there. Check the address and your connection', 'इस पते से जवाब नहीं मिला। पता और कनेक्शन जाँचें'],
+});

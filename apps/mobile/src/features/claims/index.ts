@@ -1,0 +1,3 @@
+import { defineFeature } from '../../platform';
+
+export const claimsFeature = defineFeature({ screens: {} });

@@ -1,0 +1,9 @@
+import { defineFeature } from '../../platform';
+
+declare global {
+  interface Screens {
+    Desk: undefined;
+  }
+}
+
+export const deskFeature = defineFeature({ screens: {} });

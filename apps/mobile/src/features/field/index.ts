@@ -1,0 +1,9 @@
+import { defineFeature } from '../../platform';
+
+declare global {
+  interface Screens {
+    Today: undefined;
+  }
+}
+
+export const fieldFeature = defineFeature({ screens: {} });

@@ -1,0 +1,9 @@
+import { defineFeature } from '../../platform';
+
+declare global {
+  interface Screens {
+    Incentives: undefined;
+  }
+}
+
+export const incentivesFeature = defineFeature({ screens: {} });

@@ -1,0 +1,86 @@
+import type { Request } from '@dms/domain/core';
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { requestWith, useCommonText, usePages, type ItemOf, type ListRoute } from '../../platform';
+import { Button } from '../Button';
+import type { Option } from '../choices';
+import { EmptyState } from '../EmptyState';
+import { SearchField, useDebounced } from '../inputs/SearchField';
+import { Loaded } from '../Loaded';
+import { useKitText } from '../strings';
+import { space } from '../theme';
+import { Dialog } from './Dialog';
+import { OptionRow } from './OptionsDialog';
+
+export interface RecordSource<R extends ListRoute> {
+  route: R;
+  request?: Request<R>;
+  optionOf(item: ItemOf<R>): Option;
+}
+
+interface Props<R extends ListRoute> extends RecordSource<R> {
+  title: string;
+  selected?: readonly string[];
+  multiple?: boolean;
+  onPick(item: ItemOf<R>): void;
+  onClose(): void;
+}
+
+/** Searches any list route for a record. */
+export function RecordPickerDialog<R extends ListRoute>({
+  title,
+  route,
+  request,
+  optionOf,
+  selected = [],
+  multiple,
+  onPick,
+  onClose,
+}: Props<R>) {
+  const t = useKitText();
+  const common = useCommonText();
+  const [search, setSearch] = useState('');
+  const q = useDebounced(search.trim());
+  const pages = usePages(route, requestWith(request, { q }), { keepPrevious: true });
+
+  function pick(item: ItemOf<R>) {
+    if (!multiple) onClose();
+    onPick(item);
+  }
+
+  return (
+    <Dialog
+      tall
+      title={title}
+      onClose={onClose}
+      footer={multiple && <Button kind="next" label={common('done')} onPress={onClose} />}
+    >
+      <View style={{ paddingHorizontal: space.lg, paddingBottom: space.sm }}>
+        <SearchField value={search} onChange={setSearch} />
+      </View>
+      <FlashList
+        data={pages.items}
+        extraData={selected}
+        keyExtractor={(item) => optionOf(item).value}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={pages.loadMore}
+        ListEmptyComponent={
+          <Loaded query={pages}>{() => <EmptyState title={t(q ? 'noMatches' : 'nothingYet')} />}</Loaded>
+        }
+        renderItem={({ item }) => {
+          const option = optionOf(item);
+          return (
+            <OptionRow
+              option={option}
+              multiple={multiple}
+              selected={selected.includes(option.value)}
+              onPress={() => pick(item)}
+            />
+          );
+        }}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,159 @@
+import { mdiClose } from '@mdi/js';
+import { useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { Switch } from 'react-native-paper';
+import type { ItemOf, ListRoute } from '../../platform';
+import { Chip, type Option } from '../choices';
+import { RecordPickerDialog, type RecordSource } from '../dialogs/RecordPickerDialog';
+import { Field } from '../inputs/Field';
+import { PickerBox } from '../inputs/PickerBox';
+import { Select } from '../inputs/Select';
+import { Inline, Stack } from '../layout';
+import { useKitText } from '../strings';
+import { Text } from '../Text';
+import { TARGET } from '../theme';
+import { useField, type FieldProps } from './useField';
+
+type WithOptions<Values extends FieldValues> = FieldProps<Values> & { options: readonly Option[] };
+
+const toggled = (values: readonly string[], value: string) =>
+  values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+
+const chips = { rowGap: 0 };
+
+export function SelectField<Values extends FieldValues>({
+  form,
+  name,
+  options,
+  disabled,
+  ...labels
+}: WithOptions<Values> & { disabled?: boolean }) {
+  const { value, onChange, error } = useField<string, Values>(form, name);
+  return (
+    <Field {...labels} error={error}>
+      <Select
+        {...{ options, value, onChange, disabled }}
+        label={labels.label}
+        invalid={Boolean(error)}
+        onClear={labels.optional ? () => onChange(null) : undefined}
+      />
+    </Field>
+  );
+}
+
+/** One of a few options, all in view. */
+export function ChoiceField<Values extends FieldValues>({ form, name, options, ...labels }: WithOptions<Values>) {
+  const { value, onChange, error } = useField<string, Values>(form, name);
+  return (
+    <Field {...labels} error={error}>
+      <Inline wrap role="radiogroup" aria-label={labels.label} style={chips}>
+        {options.map((option) => (
+          <Chip
+            key={option.value}
+            role="radio"
+            label={option.label}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </Inline>
+    </Field>
+  );
+}
+
+export function MultiSelectField<Values extends FieldValues>({ form, name, options, ...labels }: WithOptions<Values>) {
+  const { value, onChange, error } = useField<string[], Values>(form, name);
+  const chosen = value ?? [];
+  return (
+    <Field {...labels} error={error}>
+      <Inline wrap role="group" aria-label={labels.label} style={chips}>
+        {options.map((option) => (
+          <Chip
+            key={option.value}
+            label={option.label}
+            selected={chosen.includes(option.value)}
+            onPress={() => onChange(toggled(chosen, option.value))}
+          />
+        ))}
+      </Inline>
+    </Field>
+  );
+}
+
+export function SwitchField<Values extends FieldValues>({ form, name, label, hint }: FieldProps<Values>) {
+  const { value, onChange, error } = useField<boolean, Values>(form, name);
+  return (
+    <Inline gap="lg" style={{ minHeight: TARGET }}>
+      <Stack grow gap="none">
+        <Text onPress={() => onChange(!value)}>{label}</Text>
+        {error || hint ? (
+          <Text variant="small" tone={error ? 'bad' : 'muted'}>
+            {error ?? hint}
+          </Text>
+        ) : null}
+      </Stack>
+      <Switch aria-label={label} value={Boolean(value)} onValueChange={onChange} />
+    </Inline>
+  );
+}
+
+interface RecordFieldProps<Values extends FieldValues, R extends ListRoute>
+  extends FieldProps<Values>, RecordSource<R> {
+  /** The field then holds a list of ids. */
+  multiple?: boolean;
+  /** Names for the ids that the form starts with. */
+  known?: readonly Option[];
+  disabled?: boolean;
+  onPick?: (item: ItemOf<R>) => void;
+}
+
+/** Holds the id of a record chosen from a list route. */
+export function RecordField<Values extends FieldValues, R extends ListRoute>(props: RecordFieldProps<Values, R>) {
+  const { form, name, route, request, optionOf, multiple, known = [], disabled, onPick, ...labels } = props;
+  const t = useKitText();
+  const { value, onChange, error } = useField<string | string[], Values>(form, name);
+  const [open, setOpen] = useState(false);
+  const [picked, setPicked] = useState<Option[]>([]);
+  const ids = value ? [value].flat() : [];
+  const nameOf = (id: string) => [...picked, ...known].find((option) => option.value === id)?.label;
+  const [first] = ids;
+
+  function pick(item: ItemOf<R>) {
+    const option = optionOf(item);
+    setPicked([...picked, option]);
+    onChange(multiple ? toggled(ids, option.value) : option.value);
+    onPick?.(item);
+  }
+
+  return (
+    <Field {...labels} error={error}>
+      <PickerBox
+        label={labels.label}
+        shown={first && ((!multiple && nameOf(first)) || t('chosen', { count: ids.length }))}
+        invalid={Boolean(error)}
+        disabled={disabled}
+        onPress={() => setOpen(true)}
+        onClear={labels.optional ? () => onChange(multiple ? [] : null) : undefined}
+      />
+      {multiple && (
+        <Inline wrap style={chips}>
+          {ids.map((id) => {
+            const label = nameOf(id);
+            return label ? (
+              <Chip key={id} selected icon={mdiClose} label={label} onPress={() => onChange(toggled(ids, id))} />
+            ) : null;
+          })}
+        </Inline>
+      )}
+      {open && (
+        <RecordPickerDialog
+          {...{ route, request, optionOf, multiple }}
+          title={labels.label}
+          selected={ids}
+          onPick={pick}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,33 @@
+import { useState, type ReactNode } from 'react';
+import type { LayoutChangeEvent, ViewStyle } from 'react-native';
+import { useIsWide } from '../theme';
+
+export interface Column<Item> {
+  title: string;
+  cell(item: Item): ReactNode;
+  /**
+   * Its place in a narrow row. The first column is the title, and the others are subtitles unless they say otherwise.
+   * `fact` is a subtitle that repeats the column's title, and `below` takes the row's whole width.
+   */
+  phone?: 'title' | 'subtitle' | 'fact' | 'value' | 'status' | 'below' | 'hidden';
+  align?: 'right';
+  flex?: number;
+  width?: number;
+}
+
+export const sizeOf = ({ width, flex, align }: Column<never>, index: number): ViewStyle => ({
+  ...(width ? { width } : { flex: flex ?? (index === 0 ? 2 : 1), minWidth: 0 }),
+  alignItems: align === 'right' ? 'flex-end' : 'stretch',
+});
+
+const CELL_WIDTH = 110;
+
+/** Whether the columns fit side by side in the view that takes `onLayout`. */
+export function useFitsTable(columns: readonly Column<never>[]) {
+  const wide = useIsWide();
+  const [width, setWidth] = useState<number>();
+  const needed = columns.reduce((sum, column) => sum + (column.width ?? CELL_WIDTH), CELL_WIDTH);
+  // A covered screen measures 0 in a browser.
+  const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => layout.width > 0 && setWidth(layout.width);
+  return { asTable: wide && (width === undefined || width >= needed), onLayout };
+}
