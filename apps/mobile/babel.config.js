@@ -1,7 +1,11 @@
 module.exports = (api) => {
-  const forRelease = api.env('production');
+  const forWeb = api.caller((caller) => caller?.platform === 'web');
   return {
     presets: ['babel-preset-expo'],
-    plugins: ['./tools/inlineIcons.js', ...(forRelease ? ['react-native-paper/babel'] : [])],
+    plugins: [
+      './tools/inlineIcons.js',
+      ...(forWeb ? ['react-native-paper/babel'] : []),
+      ...(api.env('test') ? ['./tools/requireForImport.js'] : []),
+    ],
   };
 };

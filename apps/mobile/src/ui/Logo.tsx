@@ -11,7 +11,7 @@ export function Logo({ size = 40 }: { size?: number }) {
         <Rect x={2} y={2} width={44} height={44} rx={8} stroke={onBoard} strokeWidth={2.5} />
         <Path d="M18 36c0-7 4-9 11-9h2" stroke={action} strokeWidth={5} />
         <Path d="M30 20l9 7-9 7z" fill={action} />
-        <Path d="M15.500 39V19H10l8-10.500L26 19h-5.500v20z" fill={onBoard} />
+        <Path d="M15.5 39V19H10l8-10.5L26 19h-5.5v20z" fill={onBoard} />
       </Svg>
     </View>
   );

@@ -1,5 +1,6 @@
 import { Platform, useColorScheme, useWindowDimensions } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper';
+import { MD3DarkTheme, MD3LightTheme } from './paperBases';
 
 const light = {
   board: '#00563B',

@@ -1,0 +1,57 @@
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { promisify } from 'node:util';
+import { firstRunSettings } from '../../apps/server/test/support/network';
+
+/** Runs the checkout's server as its own process, on a free loopback port and an empty folder. */
+export async function startRealServer(root: string, settings: Record<string, string> = {}) {
+  const dataDir = await mkdtemp(join(tmpdir(), 'dms-screens-'));
+  const command = ['--import', 'tsx', 'apps/server/src/main.ts'];
+  const env = {
+    ...process.env,
+    ...firstRunSettings,
+    HOST: '127.0.0.1',
+    PORT: '0',
+    DATABASE_URL: '',
+    DMS_DATA_DIR: dataDir,
+    DMS_WEB_DIR: process.env.DMS_WEB_DIR ?? join(root, 'apps/mobile/dist/web'),
+    ...settings,
+  };
+  const server = spawn(process.execPath, [...command, 'serve'], {
+    cwd: root,
+    env,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(server, 'exit');
+  const url = await new Promise<string>((resolve, reject) => {
+    void exited.then(() => reject(new Error('The server stopped before it listened')));
+    createInterface(server.stdout).on('line', (line) => {
+      const [, address] = /^Listening on (\S+)/.exec(line) ?? [];
+      if (address) resolve(address);
+      else process.stdout.write(`${line}\n`);
+    });
+  });
+
+  async function stop() {
+    server.kill();
+    await exited;
+  }
+
+  return {
+    url,
+    stop,
+    /** Stops the server, and fails unless stock and money add up. */
+    async finish() {
+      await stop();
+      await promisify(execFile)(process.execPath, [...command, 'verify'], { cwd: root, env })
+        .catch(({ stdout, stderr }) => Promise.reject(new Error(`The books do not add up\n${stdout}${stderr}`)))
+        .finally(() => rm(dataDir, { recursive: true }));
+    },
+  };
+}
+
+export type RealServer = Awaited<ReturnType<typeof startRealServer>>;
