@@ -1,0 +1,5 @@
+import type { Feature } from '../../platform/commands';
+
+export { notify, notifyUsers } from './notify';
+
+export const notifications: Feature = {};

@@ -1,0 +1,28 @@
+import { orderingRoutes, orderRoutes } from '@dms/domain/orders';
+import { command, query, type Feature } from '../../platform/commands';
+import { approveOrder } from './approve-order';
+import { orderChecks } from './checks';
+import { cancelOrder, closeOrder, rejectOrder } from './end-order';
+import { flagShortOrders } from './flag-short-orders';
+import { orderPlaced, placeOrder } from './place-order';
+import { quoteOrder } from './quote-order';
+import { getOrder, listOrders } from './read-orders';
+
+export { recordArrival, recordDispatch } from './fulfilment';
+export { lockAsSeller, lockOrder, piecesToSend, type LockedOrder } from './order';
+export { approveOrder, orderPlaced, placeOrder };
+
+export const orders: Feature = {
+  endpoints: [
+    query(orderingRoutes.quote, quoteOrder),
+    command(orderingRoutes.place, placeOrder),
+    query(orderRoutes.list, listOrders),
+    query(orderRoutes.get, getOrder),
+    command(orderRoutes.approve, approveOrder),
+    command(orderRoutes.reject, rejectOrder),
+    command(orderRoutes.cancel, cancelOrder),
+    command(orderRoutes.close, closeOrder),
+  ],
+  reactions: [flagShortOrders],
+  checks: orderChecks,
+};

@@ -1,0 +1,19 @@
+import { invoiceRoutes, paymentRoutes } from '@dms/domain/receivables';
+import { command, query, type Feature } from '../../platform/commands';
+import { receivableChecks } from './checks';
+import { getInvoice, listInvoices } from './invoices';
+import { payInvoice } from './pay-invoice';
+
+export { changeOpenOrders, checkCredit, findAccount, setCreditTerms } from './account';
+export { creditInvoice, creditNoteIssued, type CreditNoteRow } from './credit-invoice';
+export { findInvoice } from './invoices';
+export { invoiceIssued, issueInvoice, type InvoiceLine, type InvoiceRow, type LineToBill } from './issue-invoice';
+
+export const receivables: Feature = {
+  endpoints: [
+    query(invoiceRoutes.list, listInvoices),
+    query(invoiceRoutes.get, getInvoice),
+    command(paymentRoutes.payInvoice, payInvoice),
+  ],
+  checks: receivableChecks,
+};

@@ -1,0 +1,62 @@
+import { EventEmitter } from 'node:events';
+import { Db } from './db';
+import type { Database } from './engine';
+import { SqliteConnection } from './sqlite-connection';
+import { SqliteWriter } from './sqlite-writer';
+
+/** How soon a commit by another process reaches this one's sockets. */
+const FOLLOW_EVERY_MS = 25;
+
+export function openSqlite(file: string): Database {
+  const writing = new SqliteConnection(file);
+  // better-sqlite3 is built with a weaker default for WAL, which can lose the last commits in a power cut.
+  for (const pragma of ['journal_mode = wal', 'synchronous = full', 'foreign_keys = on', 'busy_timeout = 0']) {
+    writing.sqlite.pragma(pragma);
+  }
+  const reading = new SqliteConnection(file, { readonly: true });
+  const commits = new EventEmitter();
+  const writer = new SqliteWriter(writing, () => commits.emit('commit'));
+
+  return {
+    reader: new Db(reading),
+    write: (work) => writer.write(work),
+
+    async snapshot(work) {
+      const own = new SqliteConnection(file, { readonly: true });
+      try {
+        own.runNow('begin');
+        return await work(new Db(own));
+      } finally {
+        own.sqlite.close();
+      }
+    },
+
+    async follow(listener, onError) {
+      let seen = reading.runNow<{ seq: number }>('select max(seq) as seq from changes').rows[0]?.seq ?? 0;
+      const catchUp = () => {
+        try {
+          const { rows } = reading.runNow<{ seq: number; payload: unknown }>(
+            'select seq, payload from changes where seq > ? order by seq',
+            [seen],
+          );
+          seen = rows.at(-1)?.seq ?? seen;
+          if (rows.length > 0) listener(rows.map((row) => row.payload));
+        } catch (error) {
+          onError(error);
+        }
+      };
+      const timer = setInterval(catchUp, FOLLOW_EVERY_MS);
+      commits.on('commit', catchUp);
+      return async () => {
+        clearInterval(timer);
+        commits.off('commit', catchUp);
+      };
+    },
+
+    async close() {
+      await writer.finish();
+      reading.sqlite.close();
+      writing.sqlite.close();
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import { Refusal } from '@dms/domain/core';
+import { Piscina } from 'piscina';
+import type { Services, Task } from '../commands/context';
+
+export interface TaskOrder {
+  name: string;
+  input: unknown;
+}
+
+/** An error loses its class between threads, so a refusal travels as data. */
+type Outcome = { result: unknown } | { refusal: Refusal };
+
+const IDLE_MS = 20_000;
+
+/** Threads start when there is work and end when idle, so that a quiet server stays small. */
+export function backgroundThreads(script: URL, workerData: unknown) {
+  const pool = new Piscina<TaskOrder, Outcome>({
+    filename: script.href,
+    workerData,
+    minThreads: 0,
+    maxThreads: 2,
+    idleTimeout: IDLE_MS,
+    atomics: 'disabled',
+  });
+  const run: Services['inBackground'] = async ({ name }, input) => {
+    const outcome = await pool.run({ name, input });
+    if ('result' in outcome) return outcome.result as never;
+    const { status, code, sentence } = outcome.refusal;
+    throw Object.assign(new Refusal(status, code, sentence), outcome.refusal);
+  };
+  return { run, close: () => pool.close() };
+}
+
+/** The thread's side. */
+export async function carryOut(
+  services: Services,
+  tasks: readonly Task[],
+  { name, input }: TaskOrder,
+): Promise<Outcome> {
+  const task = tasks.find((known) => known.name === name);
+  if (!task) throw new Error(`No feature lists the task "${name}"`);
+  try {
+    return { result: await task.run(services, input as never) };
+  } catch (error) {
+    if (error instanceof Refusal) return { refusal: { ...error } as Refusal };
+    throw error;
+  }
+}

@@ -1,0 +1,36 @@
+import type { TaxChange } from '@dms/domain/pricing';
+import { bool, idOf, initially, int, json, nullable, table, text } from '../../platform/database/table';
+
+export const catalogTables = {
+  products: table(
+    {
+      id: text,
+      sku: text,
+      skuKey: text,
+      name: text,
+      unit: text,
+      basePrice: int,
+      /** The rate before all `taxChanges`. */
+      taxRateBps: int,
+      taxChanges: nullable(json<TaxChange[]>()),
+      hsn: nullable(text),
+      caseSize: initially<number>(1, int),
+      mrp: nullable(int),
+      brand: nullable(text),
+      category: nullable(text),
+      barcode: nullable(text),
+      tracksBatches: initially<boolean>(false, bool),
+      active: initially<boolean>(true, bool),
+    },
+    { indexes: [{ on: ['skuKey'], unique: true }, { on: ['name', 'id'] }] },
+  ),
+  prices: table(
+    {
+      /** A tier's name, or one buyer's id. */
+      audience: text,
+      productId: idOf('products'),
+      price: int,
+    },
+    { key: ['audience', 'productId'], checks: ['price >= 0'] },
+  ),
+};

@@ -1,0 +1,35 @@
+import type { NoteStatus } from '@dms/domain/deliveries';
+import { idOf, initially, instant, int, nullable, oneOf, table, text } from '../../platform/database/table';
+
+export const deliveryTables = {
+  /** A note has one GRN, which is kept on it. */
+  deliveryNotes: table(
+    {
+      id: text,
+      number: text,
+      orderId: idOf('orders'),
+      invoiceId: text,
+      buyerOrgId: text,
+      sellerOrgId: text,
+      status: oneOf<NoteStatus>(),
+      dispatchedAt: instant,
+      receivedAt: nullable(instant),
+      receivedByUserId: nullable(text),
+    },
+    { indexes: [{ on: ['orderId'] }, { on: ['buyerOrgId', 'id'] }, { on: ['sellerOrgId', 'id'] }] },
+  ),
+  deliveryLines: table(
+    {
+      noteId: text,
+      productId: text,
+      batchNo: text,
+      position: int,
+      sentQty: int,
+      receivedQty: initially<number>(0, int),
+      shortQty: initially<number>(0, int),
+      refusedQty: initially<number>(0, int),
+      shortageReason: nullable(text),
+    },
+    { key: ['noteId', 'productId', 'batchNo'], checks: ['"receivedQty" + "shortQty" + "refusedQty" <= "sentQty"'] },
+  ),
+};

@@ -1,0 +1,167 @@
+import type { Address } from '@dms/domain/core';
+import type { CreditNoteReason, InvoiceKind, PaymentMode, Series } from '@dms/domain/receivables';
+import { date, idOf, initially, instant, int, json, nullable, oneOf, table, text } from '../../platform/database/table';
+
+/** A party as a document was issued to or by it. */
+export interface PartyOnRecord {
+  name: string;
+  gstin: string | null;
+  address: Address | null;
+  stateCode: string | null;
+  phone: string | null;
+  fssai: string | null;
+}
+
+export interface BatchOnRecord {
+  batchNo: string;
+  expiry: string | null;
+  mrp: number | null;
+  pieces: number;
+}
+
+const trade = { sellerOrgId: text, buyerOrgId: text };
+const numbered = { number: text, financialYear: int, sequence: int };
+const value = { taxable: int, cgst: int, sgst: int, igst: int };
+const parties = { seller: json<PartyOnRecord>(), buyer: json<PartyOnRecord>() };
+const goods = {
+  productId: text,
+  position: int,
+  sku: text,
+  name: text,
+  unit: text,
+  hsn: nullable(text),
+  taxRateBps: int,
+};
+const scheme = { schemeId: nullable(text), schemeCost: int };
+const zero = initially<number>(0, int);
+
+export const receivableTables = {
+  tradeAccounts: table(
+    {
+      buyerOrgId: idOf('orgs'),
+      sellerOrgId: idOf('orgs'),
+      creditLimit: int,
+      creditDays: int,
+      outstanding: zero,
+      onAccount: zero,
+      openOrders: zero,
+    },
+    {
+      key: ['buyerOrgId', 'sellerOrgId'],
+      indexes: [{ on: ['sellerOrgId'] }],
+      checks: ['outstanding >= 0', '"onAccount" >= 0', '"openOrders" >= 0'],
+    },
+  ),
+  /** The statement. Its amounts add up to outstanding less money on account. */
+  accountEntries: table(
+    {
+      id: text,
+      ...trade,
+      type: oneOf<'invoice' | 'opening' | 'debitNote' | 'creditNote' | 'payment'>(),
+      refId: text,
+      number: text,
+      /** Positive when the buyer owes more. */
+      amount: int,
+      date,
+    },
+    { indexes: [{ on: ['buyerOrgId', 'sellerOrgId', 'date', 'id'] }] },
+  ),
+  documentCounters: table(
+    { orgId: text, series: oneOf<Series>(), financialYear: int, last: int },
+    { key: ['orgId', 'series', 'financialYear'] },
+  ),
+  invoices: table(
+    {
+      id: text,
+      kind: oneOf<InvoiceKind>(),
+      ...numbered,
+      ...trade,
+      /** The seller's own seller on the day, along which a scheme claim settles. */
+      viaOrgId: nullable(text),
+      orderId: nullable(idOf('orders')),
+      deliveryNoteId: nullable(text),
+      date,
+      dueDate: date,
+      ...value,
+      amount: int,
+      paid: int,
+      credited: int,
+      balance: int,
+      ...parties,
+    },
+    {
+      indexes: [
+        { on: ['sellerOrgId', 'id'] },
+        { on: ['buyerOrgId', 'id'] },
+        { on: ['buyerOrgId', 'sellerOrgId', 'dueDate'], where: 'balance > 0' },
+      ],
+      checks: ['balance between 0 and amount', 'paid >= 0'],
+      wide: true,
+    },
+  ),
+  invoiceLines: table(
+    {
+      invoiceId: text,
+      ...goods,
+      qty: int,
+      freeQty: int,
+      price: int,
+      discount: int,
+      ...value,
+      ...scheme,
+      mrp: nullable(int),
+      /** Null when all of it came from the unnamed batch. */
+      batches: nullable(json<BatchOnRecord[]>()),
+      creditedPieces: int,
+    },
+    { key: ['invoiceId', 'productId'], checks: ['"creditedPieces" between 0 and qty + "freeQty"'] },
+  ),
+  creditNotes: table(
+    {
+      id: text,
+      reason: oneOf<CreditNoteReason>(),
+      ...numbered,
+      ...trade,
+      invoiceId: nullable(idOf('invoices')),
+      date,
+      ...value,
+      amount: int,
+      /** The part that is still on account. */
+      unapplied: int,
+      note: text,
+      ...parties,
+    },
+    {
+      indexes: [{ on: ['invoiceId'] }, { on: ['sellerOrgId', 'id'] }, { on: ['buyerOrgId', 'id'] }],
+      checks: ['unapplied between 0 and amount'],
+      wide: true,
+    },
+  ),
+  creditNoteLines: table(
+    { creditNoteId: text, ...goods, pieces: int, ...value, ...scheme },
+    { key: ['creditNoteId', 'productId'] },
+  ),
+  payments: table(
+    {
+      id: text,
+      number: text,
+      ...trade,
+      amount: int,
+      unapplied: int,
+      mode: oneOf<PaymentMode>(),
+      reference: text,
+      date,
+      byUserId: text,
+      at: instant,
+    },
+    {
+      indexes: [{ on: ['sellerOrgId', 'id'] }, { on: ['buyerOrgId', 'id'] }],
+      checks: ['unapplied between 0 and amount'],
+    },
+  ),
+  /** Which money settled which bill. A bill's balance is its amount less these. */
+  allocations: table(
+    { invoiceId: text, id: text, source: oneOf<'payment' | 'creditNote'>(), sourceId: text, amount: int, date },
+    { key: ['invoiceId', 'id'], indexes: [{ on: ['sourceId'] }] },
+  ),
+};

@@ -1,0 +1,35 @@
+import { sessionRoutes } from '@dms/domain/accounts';
+import { SOCKET_SIGNED_OUT } from '@dms/domain/core';
+import { describe, expect, it } from 'vitest';
+import { listenAs, openWorld } from './support/world';
+
+describe('the socket', () => {
+  it('tells the buyer and its rep of an approval, and a sibling only of the stock', async () => {
+    const world = await openWorld();
+    const order = await world.retailer.place({ soap: 1 });
+    const [buyer, rep, sibling] = await Promise.all(
+      [world.retailer, world.rep, await world.addPartner('retailer')].map(listenAs),
+    );
+    await world.distributor.approve(order);
+
+    await expect
+      .poll(() => buyer.messages)
+      .toContainEqual(
+        expect.objectContaining({
+          title: 'Order approved',
+          body: 'Order ORD-1001 approved',
+          data: { kind: 'order', refId: order.id },
+        }),
+      );
+    await expect.poll(rep.topics).toEqual(['orders']);
+    await expect.poll(sibling.topics).toEqual(['availability']);
+  });
+
+  it('closes when its session ends, and for a token that is not one', async () => {
+    const world = await openWorld();
+    const { closed } = await listenAs(world.retailer);
+    await world.retailer.call(sessionRoutes.signOut, {});
+    expect(await closed).toBe(SOCKET_SIGNED_OUT);
+    expect(await (await listenAs({ url: world.url, token: 'wrong' })).closed).toBe(SOCKET_SIGNED_OUT);
+  });
+});

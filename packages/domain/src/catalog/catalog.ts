@@ -1,0 +1,26 @@
+import * as z from 'zod';
+import { field, listQuery, pageOf, route, who } from '../core';
+import { offer } from '../pricing';
+import { productLabel } from './products';
+
+export const catalogItem = productLabel.extend({
+  price: z.int(),
+  taxRateBps: z.int(),
+  mrp: z.int().nullable(),
+  /** At the buyer's seller. */
+  available: z.int(),
+  offers: z.array(offer),
+});
+export type CatalogItem = z.infer<typeof catalogItem>;
+
+export const catalogRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/catalog',
+    summary: "What a buyer can order, at its own price and with its seller's stock",
+    roles: who.everyone,
+    input: listQuery({ buyerOrgId: field.id.optional() }),
+    output: pageOf(catalogItem),
+    topics: ['products', 'schemes', 'availability'],
+  }),
+};

@@ -1,0 +1,90 @@
+import * as z from 'zod';
+import { because, field, listQuery, pageOf, phrase, refusals, route, who } from '../core';
+
+export const productFields = z.object({
+  sku: field.text(40),
+  name: field.text(200),
+  unit: field.text(20),
+  basePrice: field.paise,
+  taxRateBps: field.rateBps,
+  hsn: z
+    .string()
+    .trim()
+    .refine(
+      (hsn) => /^(\d\d){2,4}$/.test(hsn),
+      because('An HSN code has 4, 6 or 8 digits', 'HSN कोड 4, 6 या 8 अंकों का होता है'),
+    )
+    .nullish(),
+  /** Pieces in a case. */
+  caseSize: z.int().min(1).max(10_000).optional(),
+  mrp: field.paise.nullish(),
+  brand: field.text(60).nullish(),
+  category: field.text(60).nullish(),
+  barcode: field.text(40).nullish(),
+  tracksBatches: z.boolean().optional(),
+  active: z.boolean().optional(),
+});
+
+/** SKUs are unique whatever their case. */
+export const skuKeyOf = (sku: string): string => sku.toUpperCase();
+
+/** How a line of any document names its product. */
+export const productLabel = z.object({
+  productId: z.string(),
+  sku: z.string(),
+  name: z.string(),
+  unit: z.string(),
+  caseSize: z.int(),
+});
+
+export const product = productLabel.omit({ productId: true }).extend({
+  id: z.string(),
+  basePrice: z.int(),
+  /** The rate in force today. */
+  taxRateBps: z.int(),
+  hsn: z.string().nullable(),
+  mrp: z.int().nullable(),
+  brand: z.string().nullable(),
+  category: z.string().nullable(),
+  barcode: z.string().nullable(),
+  tracksBatches: z.boolean(),
+  active: z.boolean(),
+});
+export type Product = z.infer<typeof product>;
+
+export const productRoutes = {
+  create: route({
+    method: 'POST',
+    path: '/products',
+    summary: 'Add a product',
+    roles: who.admin,
+    ownerOnly: true,
+    input: productFields,
+    output: product,
+  }),
+  update: route({
+    method: 'PATCH',
+    path: '/products/:id',
+    summary: 'Change a product',
+    roles: who.admin,
+    ownerOnly: true,
+    input: productFields.partial().extend({
+      /** The first day of a new `taxRateBps`; today unless given. */
+      taxRateFrom: field.date.optional(),
+    }),
+    output: product,
+  }),
+  list: route({
+    method: 'GET',
+    path: '/products',
+    summary: 'Products, by name',
+    roles: who.traders,
+    input: listQuery({}),
+    output: pageOf(product),
+    topics: ['products'],
+  }),
+};
+
+export const productRefusals = refusals(409, {
+  skuTaken: (sku: string) => phrase(`Another product has the SKU ${sku}`, `SKU ${sku} किसी और उत्पाद का है`),
+});

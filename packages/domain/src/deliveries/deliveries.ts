@@ -1,0 +1,51 @@
+import * as z from 'zod';
+import { field, phrase, refusals, route, who } from '../core';
+
+export const noteStatuses = ['Dispatched', 'Received', 'ReceivedWithShortage'] as const;
+export type NoteStatus = (typeof noteStatuses)[number];
+
+export const deliveryNote = z.object({
+  id: z.string(),
+  number: z.string(),
+  status: z.enum(noteStatuses),
+  orderId: z.string(),
+  invoiceId: z.string(),
+  buyerOrgId: z.string(),
+  sellerOrgId: z.string(),
+  dispatchedAt: z.string(),
+});
+export type DeliveryNote = z.infer<typeof deliveryNote>;
+
+export const deliveryRoutes = {
+  dispatch: route({
+    method: 'POST',
+    path: '/orders/:id/delivery-notes',
+    summary: 'Send goods, which issues their invoice. Quantities count free pieces too',
+    roles: who.sellers,
+    input: z.object({ lines: field.productLines }),
+    output: deliveryNote,
+  }),
+  receive: route({
+    method: 'POST',
+    path: '/delivery-notes/:id/grn',
+    summary: 'Post what arrived. A shortage is credited at once',
+    roles: who.traders,
+    input: z.object({
+      lines: field.lines(
+        z.object({ productId: field.id, receivedQty: field.pieces, shortageReason: field.anyText(500).nullish() }),
+      ),
+    }),
+    output: deliveryNote,
+  }),
+};
+
+export const deliveryRefusals = {
+  ...refusals(400, {
+    shortageNeedsReason: () => phrase('Give a reason for the shortage', 'कमी का कारण लिखें'),
+    everyLineOnce: () => phrase('Enter each product on the delivery note once', 'डिलीवरी नोट का हर उत्पाद एक बार लिखें'),
+  }),
+  ...refusals(409, {
+    alreadyReceived: () => phrase('This delivery has already been received', 'यह डिलीवरी पहले ही मिल चुकी है'),
+    moreThanSent: (sent: number) => phrase(`Only ${sent} were sent`, `केवल ${sent} नग भेजे गए थे`),
+  }),
+};

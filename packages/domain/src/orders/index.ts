@@ -1,0 +1,3 @@
+export * from './ordering';
+export * from './orders';
+export * from './status';

@@ -1,0 +1,4 @@
+export * from './credit';
+export * from './invoices';
+export * from './numbering';
+export * from './payments';

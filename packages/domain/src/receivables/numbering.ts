@@ -1,0 +1,11 @@
+export type Series = 'invoice' | 'creditNote' | 'debitNote' | 'receipt';
+
+const MAX_NUMBER_LENGTH = 16;
+
+/** "INV/2627/0042". GST allows 16 characters, so a seller's millionth document of a year drops the slashes. */
+export function documentNumber(prefix: string, financialYear: number, sequence: number): string {
+  const years = [financialYear, financialYear + 1].map((year) => String(year).slice(2)).join('');
+  const parts = [prefix, years, String(sequence).padStart(4, '0')];
+  const spelled = parts.join('/');
+  return spelled.length <= MAX_NUMBER_LENGTH ? spelled : parts.join('');
+}

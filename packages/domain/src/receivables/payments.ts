@@ -1,0 +1,41 @@
+import * as z from 'zod';
+import { field, formatAmount, phrase, refusals, route, who } from '../core';
+
+export const paymentModes = ['cash', 'bank', 'cheque', 'upi'] as const;
+export type PaymentMode = (typeof paymentModes)[number];
+
+export const paymentFields = z.object({
+  amount: field.positivePaise,
+  mode: z.enum(paymentModes),
+  reference: field.anyText(60).default(''),
+  date: field.date,
+});
+
+export const payment = z.object({
+  id: z.string(),
+  number: z.string(),
+  sellerOrgId: z.string(),
+  buyerOrgId: z.string(),
+  amount: z.int(),
+  mode: z.enum(paymentModes),
+  reference: z.string(),
+  date: z.string(),
+});
+export type Payment = z.infer<typeof payment>;
+
+export const paymentRoutes = {
+  payInvoice: route({
+    method: 'POST',
+    path: '/invoices/:id/payments',
+    summary: 'Record a payment against one invoice',
+    roles: who.sellers,
+    input: paymentFields,
+    output: payment,
+  }),
+};
+
+export const paymentRefusals = refusals(409, {
+  moreThanDue: (balance: number) =>
+    phrase(`Only ${formatAmount(balance)} is due`, `केवल ${formatAmount(balance)} बाक़ी है`),
+  datedInFuture: () => phrase('The date cannot be in the future', 'तारीख़ आगे की नहीं हो सकती'),
+});
