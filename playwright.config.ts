@@ -10,6 +10,7 @@ const systemChromium = (process.env.PATH ?? '')
 // Each test starts its own server, which serves the web build: run `npm run build:web -w apps/mobile` first.
 export default defineConfig({
   testDir: 'e2e',
+  globalSetup: './e2e/support/build-server.cjs',
   fullyParallel: true,
   workers: 2,
   timeout: 60_000,

@@ -11,4 +11,9 @@ const project = (platform) => {
   };
 };
 
-module.exports = { projects: [project('android'), project('ios')], testTimeout: 120_000, maxWorkers: 2 };
+module.exports = {
+  projects: [project('android'), project('ios')],
+  globalSetup: '../../e2e/support/build-server.cjs',
+  testTimeout: 120_000,
+  maxWorkers: 2,
+};

@@ -7,10 +7,11 @@ import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 import { firstRunSettings } from '../../apps/server/test/support/network';
 
+const BUNDLE = 'dist/main.js';
+
 /** Runs the checkout's server as its own process, on a free loopback port and an empty folder. */
 export async function startRealServer(root: string, settings: Record<string, string> = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'dms-screens-'));
-  const command = ['--import', 'tsx', 'apps/server/src/main.ts'];
   const env = {
     ...process.env,
     ...firstRunSettings,
@@ -21,7 +22,7 @@ export async function startRealServer(root: string, settings: Record<string, str
     DMS_WEB_DIR: process.env.DMS_WEB_DIR ?? join(root, 'apps/mobile/dist/web'),
     ...settings,
   };
-  const server = spawn(process.execPath, [...command, 'serve'], {
+  const server = spawn(process.execPath, [BUNDLE, 'serve'], {
     cwd: root,
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -47,7 +48,7 @@ export async function startRealServer(root: string, settings: Record<string, str
     /** Stops the server, and fails unless stock and money add up. */
     async finish() {
       await stop();
-      await promisify(execFile)(process.execPath, [...command, 'verify'], { cwd: root, env })
+      await promisify(execFile)(process.execPath, [BUNDLE, 'verify'], { cwd: root, env })
         .catch(({ stdout, stderr }) => Promise.reject(new Error(`The books do not add up\n${stdout}${stderr}`)))
         .finally(() => rm(dataDir, { recursive: true }));
     },
