@@ -7,9 +7,14 @@ export { SignInScreen } from './entry/SignInScreen';
 
 declare global {
   interface Screens {
-    Profile: undefined;
-    Partners: undefined;
+    Partners: { type?: string; kycStatus?: string; territory?: string } | undefined;
     Partner: { id: string };
+    Users: undefined;
+    User: { id: string };
+    Profile: undefined;
+    Proposals: undefined;
+    Proposal: { id: string };
+    ProposeShop: undefined;
   }
 }
 

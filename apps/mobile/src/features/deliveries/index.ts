@@ -2,9 +2,12 @@ import { defineFeature } from '../../platform';
 
 declare global {
   interface Screens {
-    Deliveries: { status?: string } | undefined;
+    Deliveries: { status?: string; direction?: string } | undefined;
     Delivery: { id: string };
-    NewDelivery: { orderId: string };
+    Dispatch: { orderId: string };
+    Grn: { id: string };
+    Disputes: undefined;
+    Dispute: { id: string };
   }
 }
 

@@ -1,3 +1,9 @@
 import { defineFeature } from '../../platform';
 
+declare global {
+  interface Screens {
+    Accountant: undefined;
+  }
+}
+
 export const documentsFeature = defineFeature({ screens: {} });

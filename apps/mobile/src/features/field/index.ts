@@ -3,6 +3,9 @@ import { defineFeature } from '../../platform';
 declare global {
   interface Screens {
     Today: undefined;
+    Beats: undefined;
+    Drafts: undefined;
+    FieldReport: undefined;
   }
 }
 

@@ -3,6 +3,7 @@ import { defineFeature } from '../../platform';
 declare global {
   interface Screens {
     Incentives: undefined;
+    Incentive: { id: string };
   }
 }
 

@@ -3,6 +3,8 @@ import { defineFeature } from '../../platform';
 declare global {
   interface Screens {
     Kyc: undefined;
+    KycQueue: undefined;
+    KycReview: { orgId: string };
   }
 }
 

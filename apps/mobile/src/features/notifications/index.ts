@@ -2,7 +2,7 @@ import { defineFeature } from '../../platform';
 
 declare global {
   interface Screens {
-    Notifications: undefined;
+    Inbox: undefined;
   }
 }
 

@@ -2,7 +2,7 @@ import { defineFeature } from '../../platform';
 
 declare global {
   interface Screens {
-    Orders: { tab?: string; status?: string; buyerOrgId?: string } | undefined;
+    Orders: { status?: string; direction?: string; kind?: string; buyerOrgId?: string } | undefined;
     Order: { id: string };
   }
 }

@@ -2,8 +2,15 @@ import { defineFeature } from '../../platform';
 
 declare global {
   interface Screens {
-    Invoices: { side?: string; status?: string } | undefined;
+    Invoices: { direction?: string; status?: string; orgId?: string; from?: string; to?: string } | undefined;
     Invoice: { id: string };
+    Payment: { id: string };
+    PaymentReports: undefined;
+    PaymentReport: { id: string };
+    ReportPayment: { buyerOrgId?: string; invoiceId?: string } | undefined;
+    Account: { sellerOrgId: string; buyerOrgId: string };
+    Collections: undefined;
+    BillingSettings: undefined;
   }
 }
 

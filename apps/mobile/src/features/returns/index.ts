@@ -1,3 +1,11 @@
 import { defineFeature } from '../../platform';
 
+declare global {
+  interface Screens {
+    Returns: undefined;
+    Return: { id: string };
+    NewReturn: { invoiceId?: string } | undefined;
+  }
+}
+
 export const returnsFeature = defineFeature({ screens: {} });

@@ -3,6 +3,7 @@ import { defineFeature } from '../../platform';
 declare global {
   interface Screens {
     Schemes: undefined;
+    Scheme: { id: string };
   }
 }
 

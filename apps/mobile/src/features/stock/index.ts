@@ -2,8 +2,9 @@ import { defineFeature } from '../../platform';
 
 declare global {
   interface Screens {
-    Stock: { level?: string } | undefined;
-    StockItem: { productId: string };
+    Stock: { level?: string; orgId?: string } | undefined;
+    StockItem: { productId: string; orgId?: string };
+    Expiry: undefined;
   }
 }
 
