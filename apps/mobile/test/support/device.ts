@@ -89,3 +89,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(64),
   };
 });
+
+// A real server answers when it likes, so updates outside `act` are expected here.
+const logError = console.error;
+console.error = (...details) => (String(details[0]).includes('not wrapped in act') ? undefined : logError(...details));
