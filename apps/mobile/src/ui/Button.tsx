@@ -53,7 +53,7 @@ export function Button({
       style={[
         styles.button,
         fills && { flexGrow: kind === 'next' ? 3 : 1 },
-        kind === 'next' && { backgroundColor: blocked ? colors.line : colors.action },
+        kind === 'next' && { minWidth: 112, backgroundColor: blocked ? colors.line : colors.action },
         kind === 'outlined' && { borderColor: blocked ? colors.line : colors[tone] },
         kind === 'text' && styles.text,
       ]}

@@ -8,7 +8,12 @@ function toastIn(tone: Tone) {
   return function ToneToast({ text1, text2, isVisible, onPress }: ToastConfigParams<unknown>) {
     if (!isVisible || !text1) return null;
     return (
-      <Pressable testID="toast" tabIndex={-1} onPress={onPress} style={styles.toast}>
+      <Pressable
+        testID="toast"
+        tabIndex={-1}
+        onPress={onPress}
+        style={[styles.toast, tone === 'good' && styles.passive]}
+      >
         <Banner tone={tone} message={text1} detail={text2} />
       </Pressable>
     );
@@ -18,8 +23,11 @@ function toastIn(tone: Tone) {
 const config: ToastConfig = { success: toastIn('good'), info: toastIn('info'), error: toastIn('bad') };
 
 export function Toasts() {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + space.xs} />;
+  return <Toast config={config} swipeable={false} topOffset={useSafeAreaInsets().top + space.xs} />;
 }
 
-// Narrow enough to leave the header's buttons within reach.
-const styles = StyleSheet.create({ toast: { width: '72%', maxWidth: 440 } });
+const styles = StyleSheet.create({
+  toast: { width: '98%', maxWidth: 440 },
+  // A confirmation lets taps through to the header beneath it.
+  passive: { pointerEvents: 'none' },
+});

@@ -1,5 +1,4 @@
 import type { Request } from '@dms/domain/core';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { requestWith, useCommonText, usePages, type ItemOf, type ListRoute } from '../../platform';
@@ -7,6 +6,7 @@ import { Button } from '../Button';
 import type { Option } from '../choices';
 import { EmptyState } from '../EmptyState';
 import { SearchField, useDebounced } from '../inputs/SearchField';
+import { VirtualList } from '../lists/VirtualList';
 import { Loaded } from '../Loaded';
 import { useKitText } from '../strings';
 import { space } from '../theme';
@@ -59,12 +59,9 @@ export function RecordPickerDialog<R extends ListRoute>({
       <View style={{ paddingHorizontal: space.lg, paddingBottom: space.sm }}>
         <SearchField value={search} onChange={setSearch} />
       </View>
-      <FlashList
+      <VirtualList
         data={pages.items}
-        extraData={selected}
         keyExtractor={(item) => optionOf(item).value}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={pages.loadMore}
         ListEmptyComponent={
           <Loaded query={pages}>{() => <EmptyState title={t(q ? 'noMatches' : 'nothingYet')} />}</Loaded>

@@ -17,7 +17,19 @@ export interface InputProps extends TextInputProps {
 // In a browser, a click on an input would also press the row around it.
 const keepClicks = Platform.OS === 'web' && { onClick: (event: Event) => event.stopPropagation() };
 
-export function Input({ label, invalid, before, after, align, width, style, onFocus, onBlur, ...rest }: InputProps) {
+export function Input({
+  label,
+  invalid,
+  before,
+  after,
+  align,
+  width,
+  style,
+  onFocus,
+  onBlur,
+  selectTextOnFocus,
+  ...rest
+}: InputProps) {
   const colors = useColors();
   const [focused, setFocused] = useState(false);
   const edge = invalid ? colors.bad : focused ? colors.good : colors.outline;
@@ -39,9 +51,12 @@ export function Input({ label, invalid, before, after, align, width, style, onFo
         aria-label={label}
         aria-invalid={invalid}
         placeholderTextColor={colors.muted}
+        selectTextOnFocus={selectTextOnFocus && Platform.OS !== 'web'}
         {...rest}
         onFocus={(event) => {
           setFocused(true);
+          // React Native Web selects a moment later, which swallows a fast typist's first key.
+          if (selectTextOnFocus && Platform.OS === 'web') (event.target as unknown as HTMLInputElement).select();
           onFocus?.(event);
         }}
         onBlur={(event) => {

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ReadState } from '../../platform';
 import { Checkbox } from '../choices';
 import { Stack } from '../layout';
@@ -10,6 +9,7 @@ import { useKitText } from '../strings';
 import { space, useColors } from '../theme';
 import { useFitsTable, type Column } from './columns';
 import { RecordRow, TableHead } from './RecordRow';
+import { VirtualList } from './VirtualList';
 
 export interface Selection<Item> {
   selected: readonly string[];
@@ -77,13 +77,10 @@ export function LinesList<Item>(props: LinesListProps<Item>) {
 
   return (
     <View onLayout={onLayout} style={[styles.list, { backgroundColor: colors.ground }]}>
-      <FlashList
+      <VirtualList
+        pinHeader={asTable && !header && !stale}
         data={items}
         keyExtractor={keyOf}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        drawDistance={600}
-        tabIndex={Platform.OS === 'web' ? 0 : undefined}
         refreshControl={refreshControl}
         onEndReached={props.onEndReached}
         ListHeaderComponent={
@@ -102,7 +99,7 @@ export function LinesList<Item>(props: LinesListProps<Item>) {
               ))}
           </>
         }
-        ListEmptyComponent={<>{props.whenEmpty}</>}
+        ListEmptyComponent={<View>{props.whenEmpty}</View>}
         ListFooterComponent={
           after ? (
             <Stack gap="lg" style={styles.padded}>

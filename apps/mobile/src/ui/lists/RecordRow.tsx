@@ -29,7 +29,7 @@ function TableCells<Item>({ item, columns, onPress }: CellsProps<Item>) {
   return (
     <View style={styles.cells}>
       {columns.map((column, index) => (
-        <View key={index} style={sizeOf(column, index)}>
+        <View key={index} style={sizeOf(column, index, columns)}>
           {index === 0 ? (
             <Title onPress={onPress}>{column.cell(item)}</Title>
           ) : (
@@ -138,7 +138,7 @@ export function TableHead({ columns, checkbox }: { columns: readonly Column<neve
       {checkbox}
       <View style={styles.cells}>
         {columns.map((column, index) => (
-          <View key={index} style={sizeOf(column, index)}>
+          <View key={index} style={sizeOf(column, index, columns)}>
             <Text variant="label" tone="muted" align={column.align}>
               {column.title}
             </Text>

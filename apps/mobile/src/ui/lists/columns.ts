@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import type { LayoutChangeEvent, ViewStyle } from 'react-native';
-import { useIsWide } from '../theme';
+import { space, useIsWide } from '../theme';
 
 export interface Column<Item> {
   title: string;
@@ -15,7 +15,13 @@ export interface Column<Item> {
   width?: number;
 }
 
-export const sizeOf = ({ width, flex, align }: Column<never>, index: number): ViewStyle => ({
+export const sizeOf = (
+  { width, flex, align }: Column<never>,
+  index: number,
+  columns: readonly Column<never>[],
+): ViewStyle => ({
+  // Figures would otherwise run into the words that follow them.
+  marginLeft: !align && columns[index - 1]?.align ? space.lg : 0,
   ...(width ? { width } : { flex: flex ?? (index === 0 ? 2 : 1), minWidth: 0 }),
   alignItems: align === 'right' ? 'flex-end' : 'stretch',
 });
