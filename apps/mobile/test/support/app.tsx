@@ -43,12 +43,13 @@ export async function launch(actor: Actor | null, ...destination: Destination | 
 }
 
 export const see = async (words: string | RegExp) => (await screen.findAllByText(words))[0]!;
-export const tap = async (words: string | RegExp) => fireEvent.press(await see(words));
+// A handler's promise is dropped, since it may be waiting for the answer to a dialog.
+export const tap = async (words: string | RegExp) => void fireEvent.press(await see(words));
 export const button = async (name: string | RegExp) => (await screen.findAllByRole('button', { name })).at(-1)!;
 export const press = async (name: string | RegExp) =>
-  fireEvent.press((await screen.findAllByRole('button', { name, disabled: false })).at(-1)!);
+  void fireEvent.press((await screen.findAllByRole('button', { name, disabled: false })).at(-1)!);
 export const type = async (label: string | RegExp, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  void fireEvent.changeText(await screen.findByLabelText(label), text);
 export const setConnected = (connected: boolean) => act(() => phone.setConnected(connected));
 
 afterEach(async () => {
