@@ -1,0 +1,1 @@
+declare module 'react-native-paper/lib/module/styles/themes/v3/*';
