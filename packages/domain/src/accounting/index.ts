@@ -1,0 +1,3 @@
+export * from './books';
+export * from './portals';
+export * from './units';
