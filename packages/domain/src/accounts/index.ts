@@ -1,3 +1,4 @@
 export * from './orgs';
+export * from './proposals';
 export * from './sessions';
 export * from './users';

@@ -5,8 +5,8 @@ import type { Db } from '../../platform/database';
 import { newId } from '../../platform/ids';
 import type { Settings } from '../../platform/settings';
 import { findOrg } from '../access';
-import { getOrg } from './orgs';
 import { hashPassword, makeUpPassword } from './passwords';
+import { getOrg } from './read-orgs';
 
 export const findCompany = (db: Db) =>
   db.selectFrom('orgs').selectAll().where('type', '=', 'company').executeTakeFirst();

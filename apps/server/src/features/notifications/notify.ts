@@ -33,3 +33,8 @@ export async function notify(tx: Command, orgId: string, ...notices: Notice[]): 
     ...notices,
   );
 }
+
+export async function notifyAdmins(tx: Command, ...notices: Notice[]): Promise<void> {
+  const company = await tx.db.selectFrom('orgs').select('id').where('type', '=', 'company').executeTakeFirstOrThrow();
+  await notify(tx, company.id, ...notices);
+}

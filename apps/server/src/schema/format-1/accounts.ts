@@ -1,4 +1,5 @@
-import type { Address, KycStatus, OrgType, Role } from '@dms/domain/core';
+import type { ProposalStatus } from '@dms/domain/accounts';
+import type { Address, KycStatus, OrgType, PartnerType, Role } from '@dms/domain/core';
 import { bool, idOf, initially, instant, int, json, nullable, oneOf, table, text } from '../../platform/database/table';
 
 export const accountTables = {
@@ -28,6 +29,8 @@ export const accountTables = {
         { on: ['name', 'id'] },
         { on: ['parentOrgId', 'name', 'id'] },
         { on: ['territory', 'name', 'id'] },
+        { on: ['type', 'name', 'id'] },
+        { on: ['kycStatus', 'name', 'id'] },
         { on: ['type'], unique: true, where: "type = 'company'" },
       ],
     },
@@ -47,9 +50,56 @@ export const accountTables = {
       staff: bool,
       active: bool,
       createdAt: instant,
+      deletionRequestedAt: nullable(instant),
+      erasedAt: nullable(instant),
     },
-    { indexes: [{ on: ['login'], unique: true }, { on: ['email'], unique: true }, { on: ['orgId'] }] },
+    {
+      indexes: [
+        { on: ['login'], unique: true },
+        { on: ['email'], unique: true },
+        { on: ['orgId'] },
+        { on: ['name', 'id'] },
+        { on: ['role', 'name', 'id'] },
+      ],
+    },
   ),
   /** A session's id is the hash of its token. */
-  sessions: table({ id: text, userId: idOf('users'), expiresAt: instant }, { indexes: [{ on: ['userId'] }] }),
+  sessions: table(
+    { id: text, userId: idOf('users'), expiresAt: instant },
+    { indexes: [{ on: ['userId'] }, { on: ['expiresAt'] }] },
+  ),
+  /** The recent guesses at one name from one address. Both are hashed, since people mistype passwords into the name. */
+  passwordAttempts: table(
+    {
+      name: text,
+      address: text,
+      failures: int,
+      countedUntil: instant,
+      /** Set by the right password. Until then, other people's failures do not hold this pair back. */
+      familiarUntil: instant,
+    },
+    { key: ['name', 'address'], indexes: [{ on: ['address', 'countedUntil'] }] },
+  ),
+  proposals: table(
+    {
+      id: text,
+      status: oneOf<ProposalStatus>(),
+      type: oneOf<PartnerType>(),
+      name: text,
+      parentOrgId: nullable(idOf('orgs')),
+      stateCode: text,
+      territory: nullable(text),
+      gstin: nullable(text),
+      address: nullable(json<Address>()),
+      phone: nullable(text),
+      creditLimit: int,
+      creditDays: int,
+      proposedByUserId: idOf('users'),
+      proposedByOrgId: idOf('orgs'),
+      reason: nullable(text),
+      orgId: nullable(idOf('orgs')),
+      createdAt: instant,
+    },
+    { indexes: [{ on: ['status', 'id'] }, { on: ['proposedByOrgId', 'id'] }, { on: ['proposedByUserId', 'id'] }] },
+  ),
 };
