@@ -1,6 +1,6 @@
 export { queryClient, refetchAll } from './api/cache';
 export { call, newKey, upload } from './api/call';
-export { download, useDownload, useImageUri } from './api/downloads';
+export { download, useDownload, useFileBytes, useImageUri } from './api/downloads';
 export { ApiError, messageOf } from './api/errors';
 export { useLiveNotifications, type LiveNotification } from './api/live';
 export { useOnline } from './api/online';

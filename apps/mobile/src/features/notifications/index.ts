@@ -1,4 +1,7 @@
+import { who } from '@dms/domain/core';
 import { defineFeature } from '../../platform';
+import { Bell } from './Bell';
+import { DeviceNotices } from './DeviceNotices';
 
 declare global {
   interface Screens {
@@ -6,4 +9,15 @@ declare global {
   }
 }
 
-export const notificationsFeature = defineFeature({ screens: {} });
+export const notificationsFeature = defineFeature({
+  screens: {
+    Inbox: {
+      path: 'inbox',
+      title: ['Notifications', 'सूचनाएँ'],
+      roles: who.everyone,
+      load: () => import('./InboxScreen'),
+    },
+  },
+  HeaderAction: Bell,
+  Background: DeviceNotices,
+});

@@ -37,17 +37,32 @@ export function useDownload<R extends Route>(route: R) {
   return { run, pending };
 }
 
-/** A protected picture as a data URI, since an image tag cannot carry the token. */
-export function useImageUri<R extends Route>(route: R, request: Request<R>, { enabled = true } = {}) {
+function useProtectedFile<R extends Route, Shown>(
+  form: string,
+  route: R,
+  request: Request<R>,
+  enabled: boolean,
+  convert: (file: FetchedFile) => Shown,
+) {
   const address = addressOf(route, request);
   return useQuery({
     enabled,
-    queryKey: ['image', address.url],
+    queryKey: [form, address.url],
     staleTime: Infinity,
     meta: { persist: false, refetchAfterCommands: false, topics: route.topics },
-    async queryFn() {
-      const { type, bytes } = await fetchFile(route.method, address);
-      return `data:${type};base64,${fromByteArray(bytes)}`;
-    },
+    queryFn: async () => convert(await fetchFile(route.method, address)),
   });
 }
+
+/** A protected picture as a data URI, since an image tag cannot carry the token. */
+export const useImageUri = <R extends Route>(route: R, request: Request<R>, { enabled = true } = {}) =>
+  useProtectedFile(
+    'image',
+    route,
+    request,
+    enabled,
+    ({ type, bytes }) => `data:${type};base64,${fromByteArray(bytes)}`,
+  );
+
+export const useFileBytes = <R extends Route>(route: R, request: Request<R>) =>
+  useProtectedFile('bytes', route, request, true, ({ bytes }) => bytes);
