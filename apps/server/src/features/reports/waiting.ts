@@ -1,0 +1,60 @@
+import { periodOf } from '@dms/domain/core';
+import type { OrderStatus } from '@dms/domain/orders';
+import type { Waiting } from '@dms/domain/reports';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Reader } from '../../platform/commands';
+import { retailersOf } from '../access';
+
+const nothing: Waiting = {
+  ordersToApprove: 0,
+  ordersToDispatch: 0,
+  deliveriesToReceive: 0,
+  ordersWithSeller: 0,
+  kycToReview: 0,
+  incentivesToApprove: 0,
+  incentivesToPay: 0,
+  claimsToApprove: 0,
+  claimsToSettle: 0,
+};
+
+const count = <Schema, From extends keyof Schema>(rows: SelectQueryBuilder<Schema, From, object>) =>
+  rows.select(sql<number>`count(*)`.as('count'));
+
+function queuesOf({ db, caller, today }: Reader) {
+  const orders = (...statuses: OrderStatus[]) => db.selectFrom('orders').where('status', 'in', statuses);
+  const asSeller = {
+    ordersToApprove: count(orders('Placed').where('sellerOrgId', '=', caller.orgId)),
+    ordersToDispatch: count(orders('Approved', 'PartlyDispatched').where('sellerOrgId', '=', caller.orgId)),
+  };
+  const asBuyer = {
+    ordersWithSeller: count(orders('Placed').where('buyerOrgId', '=', caller.orgId)),
+    deliveriesToReceive: count(
+      db.selectFrom('deliveryNotes').where('buyerOrgId', '=', caller.orgId).where('status', '=', 'Dispatched'),
+    ),
+  };
+  switch (caller.role) {
+    case 'retailer':
+      return asBuyer;
+    case 'salesRep':
+      return { ordersWithSeller: count(orders('Placed').where('buyerOrgId', 'in', retailersOf(caller))) };
+    case 'admin': {
+      const month = periodOf(today);
+      const [incentives, claims] = [db.selectFrom('incentives'), db.selectFrom('claims')];
+      return {
+        ...asSeller,
+        kycToReview: count(db.selectFrom('orgs').where('kycStatus', '=', 'Submitted')),
+        incentivesToApprove: count(incentives.where('status', '=', 'Earned').where('period', '<', month)),
+        incentivesToPay: count(incentives.where('status', '=', 'Approved').where('earned', '>', 0)),
+        claimsToApprove: count(claims.where('status', '=', 'Open').where('period', '<', month)),
+        claimsToSettle: count(claims.where('status', '=', 'Approved')),
+      };
+    }
+    default:
+      return { ...asSeller, ...asBuyer };
+  }
+}
+
+export async function waitingFor(reader: Reader): Promise<Waiting> {
+  const counts = Object.entries(queuesOf(reader)).map(([name, queue]) => sql<number>`${queue}`.as(name));
+  return { ...nothing, ...(await reader.db.selectNoFrom(counts).executeTakeFirstOrThrow()) };
+}

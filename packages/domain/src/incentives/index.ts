@@ -1,0 +1,3 @@
+export * from './incentives';
+export * from './rules';
+export * from './slabs';
