@@ -24,7 +24,8 @@ const withExposure = <Account extends AccountBalances>(org: Account) => ({ ...or
 
 export async function listOrgs(reader: Reader, input: Input<typeof orgRoutes.list>) {
   const { caller } = reader;
-  let orgs = orgsWithAccounts(reader).where(matches(input.q, ['orgs.name', 'orgs.phone', 'orgs.gstin']));
+  const searched = /\d/.test(input.q ?? '') ? ['orgs.name', 'orgs.phone', 'orgs.gstin'] : ['orgs.name'];
+  let orgs = orgsWithAccounts(reader).where(matches(input.q, searched));
   // Spelt out for each role, so that an index gives the order.
   if (caller.role === 'salesRep') orgs = orgs.where('orgs.territory', '=', caller.territory).where(visibleOrgs(caller));
   else if (caller.role !== 'admin') orgs = orgs.where('orgs.parentOrgId', '=', caller.orgId);

@@ -7,7 +7,7 @@ import { matches, pageBy } from '../../platform/database';
 const NEWEST_SHOWN = 5;
 
 /** Spelt as in the partial index, which is otherwise not used. */
-const isUnread = sql<SqlBool>`not read`;
+const isUnread = sql<SqlBool>`read = false`;
 
 const inLanguage = (column: string, language: Language) => sql<string>`${sql.ref(column)} ->> ${sql.lit(language)}`;
 

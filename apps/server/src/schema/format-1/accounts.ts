@@ -29,6 +29,7 @@ export const accountTables = {
         { on: ['name', 'id'] },
         { on: ['parentOrgId', 'name', 'id'] },
         { on: ['territory', 'name', 'id'] },
+        { on: ['territory', 'type', 'name', 'id'] },
         { on: ['type', 'name', 'id'] },
         { on: ['kycStatus', 'name', 'id'] },
         { on: ['type'], unique: true, where: "type = 'company'" },
