@@ -78,3 +78,4 @@ export class Client {
 
 export const signIn = (url: string, login: string, password: string) =>
   new Client(url).call(sessionRoutes.signIn, { login, password });
+export { seededRandom, type Random } from './random';
