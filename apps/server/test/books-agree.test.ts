@@ -3,6 +3,7 @@ import { addDays, share, sumBy } from '@dms/domain/core';
 import { documentRoutes } from '@dms/domain/documents';
 import { amountOf, piecesOf } from '@dms/domain/pricing';
 import { invoiceRoutes } from '@dms/domain/receivables';
+import { dashboardRoute } from '@dms/domain/reports';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { gstinIn, gstr1Of, legsOf, paise, registeredSeller, tallyOf, textOf } from './support/books';
@@ -63,13 +64,18 @@ async function trade(sales: (typeof trades)[number]) {
 }
 
 it.each(trades.map((sales) => [sales]))(
-  'random trade %#: statements, GSTR-1 and Tally agree to the paisa',
+  'random trade %#: the dashboard, statements, GSTR-1 and Tally agree to the paisa',
   async (sales) => {
     const { seller, shops } = await trade(sales);
     const invoices = await seller.all(invoiceRoutes.list, {});
     expect(amountOf((await seller.call(bookRoutes.summary, {})).sales)).toBe(
       sumBy(invoices, (one) => one.amount - one.credited),
     );
+    const { sales: booked } = await seller.call(bookRoutes.summary, {});
+    expect(await seller.call(dashboardRoute, { days: 366 })).toMatchObject({
+      sales: amountOf(booked),
+      revenue: booked.taxable,
+    });
 
     for (const range of [{}, { to: '2027-03-31' }, { from: '2027-04-01', to: '2027-04-30' }]) {
       const { sales: net } = await seller.call(bookRoutes.summary, range);

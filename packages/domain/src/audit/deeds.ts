@@ -43,6 +43,16 @@ const deeds: Record<string, Phrase> = {
   'POST /payments/:id/reverse': phrase('Reversed a payment', 'भुगतान पलटा'),
   'PUT /tax-documents/:id/irn': phrase('Entered an IRN', 'IRN दर्ज किया'),
   'PUT /tax-documents/:id/transport': phrase('Entered transport details', 'परिवहन का विवरण दर्ज किया'),
+
+  'POST /incentive-rules': phrase('Started an incentive rule', 'प्रोत्साहन नियम शुरू किया'),
+  'PUT /incentive-rules/:id': phrase('Changed an incentive rule', 'प्रोत्साहन नियम बदला'),
+  'POST /incentive-rules/:id/withdraw': phrase('Withdrew an incentive rule', 'प्रोत्साहन नियम वापस लिया'),
+  'POST /incentives/:id/approve': phrase('Approved an incentive', 'प्रोत्साहन स्वीकृत किया'),
+  'POST /incentives/:id/pay': phrase('Paid an incentive', 'प्रोत्साहन का भुगतान किया'),
+  'POST /incentive-approvals': phrase("Approved a month's incentives", 'महीने के प्रोत्साहन स्वीकृत किए'),
+  'POST /incentive-payouts': phrase("Paid a month's incentives", 'महीने के प्रोत्साहनों का भुगतान किया'),
+  'POST /claims/:id/approve': phrase('Approved a claim', 'क्लेम स्वीकृत किया'),
+  'POST /claims/:id/settle': phrase('Settled a claim', 'क्लेम निपटाया'),
 };
 
 /** A command that has no wording reads as its path: `POST /claims/:id/settle` as "Claims: settle". */
