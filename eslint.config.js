@@ -1,13 +1,13 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
-import typescript from 'typescript-eslint';
+import { configs } from 'typescript-eslint';
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'data', 'data-demo', 'test-results', 'playwright-report']),
   expo,
   {
     files: ['**/*.{ts,tsx}'],
-    extends: [typescript.configs.recommended],
+    extends: [configs.recommended],
     rules: {
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       // The type checker resolves imports, and these rules take minutes to do it again.
@@ -24,4 +24,10 @@ export default defineConfig(
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
     rules: { '@typescript-eslint/no-floating-promises': 'error' },
   },
+  {
+    // Jest hoists its mocks above imports, so they load what they need with `require`.
+    files: ['apps/mobile/test/**', 'apps/mobile/**/*.test.*'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
 );

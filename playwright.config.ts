@@ -7,7 +7,7 @@ const systemChromium = (process.env.PATH ?? '')
   .flatMap((folder) => ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)))
   .find(existsSync);
 
-// Each test starts its own server, which serves the web build: run `npm run build:web -w apps/mobile` first.
+// Each test starts its own server, which serves the web build that `npm run test:browser` makes.
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/build-server.cjs',

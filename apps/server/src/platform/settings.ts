@@ -1,10 +1,21 @@
+import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { newPassword } from '@dms/domain/accounts';
-import { accept, field } from '@dms/domain/core';
+import { accept, because, field } from '@dms/domain/core';
 import * as z from 'zod';
 
-const environment = z.object({
+const file = z.string().refine(existsSync, because('There is no such file', 'ऐसी कोई फ़ाइल नहीं है'));
+
+const variablesSchema = z.object({
+  DMS_TLS_CERT: file.optional(),
+  DMS_TLS_KEY: file.optional(),
+  /** The proxies' addresses or ranges, separated by commas. */
+  DMS_TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(/\s*,\s*/))
+    .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])))
+    .optional(),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   DMS_DATA_DIR: z.string().default('data'),
@@ -19,11 +30,29 @@ const environment = z.object({
   DMS_LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
 });
 
+const isLoopback = (host: string) => /^(localhost|::1|127(\.\d+){3})$/.test(host);
+
+const environment = variablesSchema
+  .refine(
+    (env) => !env.DMS_TLS_CERT === !env.DMS_TLS_KEY,
+    because('Set DMS_TLS_CERT and DMS_TLS_KEY together', 'DMS_TLS_CERT और DMS_TLS_KEY साथ में सेट करें'),
+  )
+  .refine(
+    (env) => isLoopback(env.HOST) || env.DMS_TLS_CERT || env.DMS_TRUST_PROXY,
+    because(
+      'Beyond loopback, set DMS_TLS_CERT and DMS_TLS_KEY, or DMS_TRUST_PROXY for a proxy that ends TLS',
+      'लूपबैक के बाहर DMS_TLS_CERT और DMS_TLS_KEY, या DMS_TRUST_PROXY सेट करें',
+      'HOST',
+    ),
+  );
+
 export function readSettings(variables: Record<string, string | undefined>) {
   const env = accept(environment, Object.fromEntries(Object.entries(variables).filter(([, value]) => value)));
   return {
     host: env.HOST,
     port: env.PORT,
+    tls: env.DMS_TLS_CERT && env.DMS_TLS_KEY ? { certFile: env.DMS_TLS_CERT, keyFile: env.DMS_TLS_KEY } : undefined,
+    trustedProxies: env.DMS_TRUST_PROXY,
     dataDir: resolve(env.DMS_DATA_DIR),
     databaseUrl: env.DATABASE_URL,
     webDir: resolve(env.DMS_WEB_DIR),

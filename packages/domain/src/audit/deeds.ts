@@ -26,6 +26,8 @@ const deeds: Record<string, Phrase> = {
 
   'POST /products': phrase('Added a product', 'उत्पाद जोड़ा'),
   'PATCH /products/:id': phrase('Changed a product', 'उत्पाद बदला'),
+  'PUT /products/:id/prices': phrase('Set tier prices', 'स्तर के दाम तय किए'),
+  'PATCH /stock/:productId': phrase('Set a reorder level', 'रीऑर्डर स्तर तय किया'),
   'POST /schemes': phrase('Started a scheme', 'स्कीम शुरू की'),
   'PATCH /schemes/:id': phrase('Changed a scheme', 'स्कीम बदली'),
   'POST /stock/adjustments': phrase('Adjusted stock', 'स्टॉक समायोजित किया'),

@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { field, phrase, refusals, route, who } from '../core';
+import { productLabel } from '../catalog';
+import { field, listQuery, noInput, pageOf, phrase, refusals, route, who } from '../core';
 
 export const noteStatuses = ['Dispatched', 'Received', 'ReceivedWithShortage'] as const;
 export type NoteStatus = (typeof noteStatuses)[number];
@@ -16,7 +17,42 @@ export const deliveryNote = z.object({
 });
 export type DeliveryNote = z.infer<typeof deliveryNote>;
 
+const namedNote = deliveryNote.extend({
+  buyerName: z.string(),
+  sellerName: z.string(),
+  receivedAt: z.string().nullable(),
+});
+
+const deliveryDetail = namedNote.extend({
+  lines: z.array(
+    productLabel.extend({ sentQty: z.int(), receivedQty: z.int(), shortageReason: z.string().nullable() }),
+  ),
+});
+export type DeliveryDetail = z.infer<typeof deliveryDetail>;
+
 export const deliveryRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/delivery-notes',
+    summary: 'Delivery notes, newest first',
+    roles: who.everyone,
+    input: listQuery({
+      orderId: field.id.optional(),
+      status: z.enum(noteStatuses).optional(),
+      direction: z.enum(['incoming', 'outgoing']).optional(),
+    }),
+    output: pageOf(namedNote),
+    topics: ['deliveries'],
+  }),
+  get: route({
+    method: 'GET',
+    path: '/delivery-notes/:id',
+    summary: 'A delivery note with what was sent and received',
+    roles: who.everyone,
+    input: noInput,
+    output: deliveryDetail,
+    topics: ['deliveries'],
+  }),
   dispatch: route({
     method: 'POST',
     path: '/orders/:id/delivery-notes',

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { field, listQuery, noInput, pageOf, phrase, refusals, route, who } from '../core';
+import { payment } from './payments';
 
 /** An opening balance is a bill without lines; a debit note bills an overturned shortage again. */
 export const invoiceKinds = ['sale', 'opening', 'debitNote'] as const;
@@ -38,14 +39,44 @@ export const invoice = z.object({
 });
 export type Invoice = z.infer<typeof invoice>;
 
+const namedInvoice = invoice.extend({ buyerName: z.string(), sellerName: z.string() });
+
+export const creditNote = z.object({ id: z.string(), number: z.string(), date: z.string(), amount: z.int() });
+
+const invoiceDetail = namedInvoice.extend({
+  lines: z.array(
+    z.object({
+      productId: z.string(),
+      name: z.string(),
+      qty: z.int(),
+      freeQty: z.int(),
+      price: z.int(),
+      discount: z.int(),
+      taxable: z.int(),
+      taxRateBps: z.int(),
+      creditedPieces: z.int(),
+    }),
+  ),
+  payments: z.array(payment.extend({ reversed: z.boolean() })),
+  creditNotes: z.array(creditNote),
+});
+export type InvoiceDetail = z.infer<typeof invoiceDetail>;
+
 export const invoiceRoutes = {
   list: route({
     method: 'GET',
     path: '/invoices',
     summary: 'Invoices, newest first',
     roles: who.traders,
-    input: listQuery({ orderId: field.id.optional() }),
-    output: pageOf(invoice),
+    input: listQuery({
+      orderId: field.id.optional(),
+      direction: z.enum(['sales', 'purchases']).optional(),
+      status: z.enum([...invoiceStatuses, 'open']).optional(),
+      orgId: field.id.optional(),
+      from: field.date.optional(),
+      to: field.date.optional(),
+    }),
+    output: pageOf(namedInvoice),
     topics: ['receivables'],
   }),
   get: route({
@@ -54,7 +85,7 @@ export const invoiceRoutes = {
     summary: 'An invoice',
     roles: who.traders,
     input: noInput,
-    output: invoice,
+    output: invoiceDetail,
     topics: ['receivables'],
   }),
 };

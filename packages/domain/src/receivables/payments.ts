@@ -24,6 +24,15 @@ export const payment = z.object({
 export type Payment = z.infer<typeof payment>;
 
 export const paymentRoutes = {
+  reverse: route({
+    method: 'POST',
+    path: '/payments/:id/reverse',
+    summary: 'Undo a wrong or bounced payment',
+    roles: who.sellers,
+    ownerOnly: true,
+    input: z.object({ reason: field.reason }),
+    output: payment,
+  }),
   payInvoice: route({
     method: 'POST',
     path: '/invoices/:id/payments',
@@ -37,5 +46,6 @@ export const paymentRoutes = {
 export const paymentRefusals = refusals(409, {
   moreThanDue: (balance: number) =>
     phrase(`Only ${formatAmount(balance)} is due`, `केवल ${formatAmount(balance)} बाक़ी है`),
+  alreadyReversed: () => phrase('This payment has already been reversed', 'यह भुगतान पहले ही वापस लिया जा चुका है'),
   datedInFuture: () => phrase('The date cannot be in the future', 'तारीख़ आगे की नहीं हो सकती'),
 });

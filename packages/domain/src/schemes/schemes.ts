@@ -1,10 +1,10 @@
 import * as z from 'zod';
-import { because, field, partnerTypes, route, who, WHOLE_BPS } from '../core';
+import { because, field, listQuery, noInput, pageOf, partnerTypes, route, who, WHOLE_BPS } from '../core';
 import { schemeTypes } from '../pricing';
 
 const MAX_PRODUCTS = 20_000;
 
-const schemeFields = z.object({
+export const schemeFields = z.object({
   name: field.name,
   type: z.enum(schemeTypes),
   productIds: z.array(field.id).min(1).max(MAX_PRODUCTS),
@@ -48,6 +48,33 @@ export const scheme = z.object({
 export type Scheme = z.infer<typeof scheme>;
 
 export const schemeRoutes = {
+  list: route({
+    method: 'GET',
+    path: '/schemes',
+    summary: "The schemes running for the caller's tier; all schemes for the admin",
+    roles: who.everyone,
+    input: listQuery({}),
+    output: pageOf(scheme),
+    topics: ['schemes'],
+  }),
+  get: route({
+    method: 'GET',
+    path: '/schemes/:id',
+    summary: 'A scheme with the names of its products',
+    roles: who.everyone,
+    input: noInput,
+    output: scheme.extend({ products: z.array(z.object({ id: z.string(), name: z.string() })) }),
+    topics: ['schemes'],
+  }),
+  update: route({
+    method: 'PATCH',
+    path: '/schemes/:id',
+    summary: 'Change a scheme. Orders already placed keep their terms',
+    roles: who.admin,
+    ownerOnly: true,
+    input: schemeFields.omit({ budget: true }).partial(),
+    output: scheme,
+  }),
   create: route({
     method: 'POST',
     path: '/schemes',

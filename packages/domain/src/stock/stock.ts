@@ -28,7 +28,47 @@ const signedPieces = z
   .max(limits.piecesPerLine)
   .refine((qty) => qty !== 0, because('Enter a change other than 0', '0 के अलावा कोई बदलाव लिखें'));
 
+const owner = { orgId: field.id.optional() };
+
+const ledgerEntry = z.object({
+  id: z.string(),
+  qty: z.int(),
+  type: z.enum(ledgerTypes),
+  reason: z.enum(adjustmentReasons).nullable(),
+  unsaleableQty: z.int(),
+  refId: z.string(),
+  at: z.string(),
+  byName: z.string().nullable(),
+});
+
 export const stockRoutes = {
+  get: route({
+    method: 'GET',
+    path: '/stock/:productId',
+    summary: 'The stock of one product',
+    roles: who.traders,
+    input: z.object(owner),
+    output: stockItem,
+    topics: ['stock'],
+  }),
+  ledger: route({
+    method: 'GET',
+    path: '/stock/:productId/ledger',
+    summary: "A product's movements, newest first",
+    roles: who.traders,
+    input: listQuery(owner),
+    output: pageOf(ledgerEntry),
+    topics: ['stock'],
+  }),
+  setReorderLevel: route({
+    method: 'PATCH',
+    path: '/stock/:productId',
+    summary: 'Set the level at which a product counts as low',
+    roles: who.traders,
+    ownerOnly: true,
+    input: z.object({ ...owner, reorderLevel: field.pieces }),
+    output: stockItem,
+  }),
   list: route({
     method: 'GET',
     path: '/stock',

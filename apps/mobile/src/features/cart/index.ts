@@ -1,4 +1,9 @@
+import { who } from '@dms/domain/core';
+import { mdiCartOutline } from '@mdi/js';
 import { defineFeature } from '../../platform';
+
+export { BuyerChooser, useBuyerId } from './BuyerChooser';
+export { putInCart, useCartLines } from './drafts';
 
 declare global {
   interface Screens {
@@ -6,4 +11,14 @@ declare global {
   }
 }
 
-export const cartFeature = defineFeature({ screens: {} });
+export const cartFeature = defineFeature({
+  screens: {
+    Cart: {
+      path: 'cart',
+      title: ['Cart', 'कार्ट'],
+      roles: who.everyone,
+      menu: { group: 'trade', icon: mdiCartOutline },
+      load: () => import('./CartScreen'),
+    },
+  },
+});

@@ -1,3 +1,5 @@
+import { who } from '@dms/domain/core';
+import { mdiPackageVariantClosed, mdiStorefrontOutline } from '@mdi/js';
 import { defineFeature } from '../../platform';
 
 declare global {
@@ -9,4 +11,28 @@ declare global {
   }
 }
 
-export const catalogFeature = defineFeature({ screens: {} });
+export const catalogFeature = defineFeature({
+  screens: {
+    Catalog: {
+      path: 'catalog',
+      title: ['Catalog', 'कैटलॉग'],
+      roles: who.everyone,
+      menu: { group: 'trade', icon: mdiStorefrontOutline },
+      load: () => import('./CatalogScreen'),
+    },
+    Products: {
+      path: 'products',
+      title: ['Products', 'उत्पाद'],
+      roles: who.admin,
+      menu: { group: 'company', icon: mdiPackageVariantClosed },
+      load: () => import('./ProductsScreen'),
+    },
+    Product: {
+      path: 'product',
+      title: ['Product', 'उत्पाद'],
+      roles: who.admin,
+      parent: 'Products',
+      load: () => import('./ProductScreen'),
+    },
+  },
+});

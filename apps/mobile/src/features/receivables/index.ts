@@ -1,3 +1,5 @@
+import { who } from '@dms/domain/core';
+import { mdiReceiptTextOutline } from '@mdi/js';
 import { defineFeature } from '../../platform';
 
 declare global {
@@ -14,4 +16,21 @@ declare global {
   }
 }
 
-export const receivablesFeature = defineFeature({ screens: {} });
+export const receivablesFeature = defineFeature({
+  screens: {
+    Invoices: {
+      path: 'invoices',
+      title: ['Invoices', 'बिल'],
+      roles: who.traders,
+      menu: { group: 'money', icon: mdiReceiptTextOutline },
+      load: () => import('./InvoicesScreen'),
+    },
+    Invoice: {
+      path: 'invoices/:id',
+      title: ['Invoice', 'बिल'],
+      roles: who.traders,
+      parent: 'Invoices',
+      load: () => import('./InvoiceScreen'),
+    },
+  },
+});

@@ -1,3 +1,4 @@
+import { who } from '@dms/domain/core';
 import { defineFeature } from '../../platform';
 
 declare global {
@@ -8,4 +9,15 @@ declare global {
   }
 }
 
-export const returnsFeature = defineFeature({ screens: {} });
+export const returnsFeature = defineFeature({
+  screens: {
+    NewReturn: {
+      path: 'returns/new',
+      title: ['Take goods back', 'माल वापस लें'],
+      roles: who.sellers,
+      parent: 'Invoices',
+      when: (me) => !me.staff,
+      load: () => import('./NewReturnScreen'),
+    },
+  },
+});

@@ -1,4 +1,8 @@
+import { who } from '@dms/domain/core';
+import { mdiSaleOutline } from '@mdi/js';
 import { defineFeature } from '../../platform';
+
+export { useTermsInWords } from './strings';
 
 declare global {
   interface Screens {
@@ -7,4 +11,21 @@ declare global {
   }
 }
 
-export const schemesFeature = defineFeature({ screens: {} });
+export const schemesFeature = defineFeature({
+  screens: {
+    Schemes: {
+      path: 'schemes',
+      title: ['Schemes', 'स्कीम'],
+      roles: who.everyone,
+      menu: { group: 'growth', icon: mdiSaleOutline },
+      load: () => import('./SchemesScreen'),
+    },
+    Scheme: {
+      path: 'schemes/:id',
+      title: ['Scheme', 'स्कीम'],
+      roles: who.everyone,
+      parent: 'Schemes',
+      load: () => import('./SchemeScreen'),
+    },
+  },
+});

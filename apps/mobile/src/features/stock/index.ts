@@ -1,3 +1,5 @@
+import { who } from '@dms/domain/core';
+import { mdiWarehouse } from '@mdi/js';
 import { defineFeature } from '../../platform';
 
 declare global {
@@ -8,4 +10,21 @@ declare global {
   }
 }
 
-export const stockFeature = defineFeature({ screens: {} });
+export const stockFeature = defineFeature({
+  screens: {
+    Stock: {
+      path: 'stock',
+      title: ['Stock', 'स्टॉक'],
+      roles: who.traders,
+      menu: { group: 'stock', icon: mdiWarehouse },
+      load: () => import('./StockScreen'),
+    },
+    StockItem: {
+      path: 'stock/:productId',
+      title: ['Stock ledger', 'स्टॉक खाता'],
+      roles: who.traders,
+      parent: 'Stock',
+      load: () => import('./StockItemScreen'),
+    },
+  },
+});

@@ -1,5 +1,6 @@
-import { catalogRoutes, productRoutes } from '@dms/domain/catalog';
+import { catalogRoutes, priceRoutes, productRoutes } from '@dms/domain/catalog';
 import { command, query, type Feature } from '../../platform/commands';
+import { getPricedProduct, setTierPrices } from './prices';
 import { createProduct, listProducts, updateProduct } from './products';
 import { listCatalog } from './sellables';
 
@@ -8,6 +9,8 @@ export { findSellables, priceFor, type Sellable } from './sellables';
 
 export const catalog: Feature = {
   endpoints: [
+    query(priceRoutes.get, getPricedProduct),
+    command(priceRoutes.setTiers, setTierPrices),
     command(productRoutes.create, createProduct),
     command(productRoutes.update, updateProduct),
     query(productRoutes.list, listProducts),

@@ -17,7 +17,10 @@ export async function findProducts(db: Db, ids: string[]): Promise<(id: string) 
   return (id) => found(byId.get(id));
 }
 
-const asOf = (today: string, product: ProductRow): Product => ({ ...product, taxRateBps: taxRateOn(today, product) });
+export const asOf = (today: string, product: ProductRow): Product => ({
+  ...product,
+  taxRateBps: taxRateOn(today, product),
+});
 
 async function claimSku(tx: Command, sku: string, productId: string): Promise<string> {
   const skuKey = skuKeyOf(sku);
@@ -26,7 +29,7 @@ async function claimSku(tx: Command, sku: string, productId: string): Promise<st
   return skuKey;
 }
 
-async function saved(tx: Command, id: string): Promise<Product> {
+export async function saved(tx: Command, id: string): Promise<Product> {
   const product = (await findProducts(tx.db, [id]))(id);
   tx.concerns({ id, label: product.sku });
   tx.changed('products', ['everyone']);

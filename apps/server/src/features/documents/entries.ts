@@ -1,6 +1,6 @@
 import type { Row } from '../../platform/database';
 
-export type EntryType = Row<'accountEntries'>['type'] | 'reversal' | 'refund' | 'writeOff';
+export type EntryType = Row<'accountEntries'>['type'] | 'refund' | 'writeOff';
 
 /** What a line of an account is called on paper and in the books. */
 export const entryNames: Record<EntryType, string> = {

@@ -1,8 +1,9 @@
 import { invoiceRoutes, paymentRoutes } from '@dms/domain/receivables';
 import { command, query, type Feature } from '../../platform/commands';
 import { receivableChecks } from './checks';
-import { getInvoice, listInvoices } from './invoices';
 import { payInvoice } from './pay-invoice';
+import { getInvoice, listInvoices } from './read-invoices';
+import { reversePayment } from './reverse-payment';
 
 export { changeOpenOrders, checkCredit, findAccount, setCreditTerms } from './account';
 export { creditInvoice, creditNoteIssued, type CreditNoteRow } from './credit-invoice';
@@ -11,6 +12,7 @@ export { invoiceIssued, issueInvoice, type InvoiceLine, type InvoiceRow, type Li
 
 export const receivables: Feature = {
   endpoints: [
+    command(paymentRoutes.reverse, reversePayment),
     query(invoiceRoutes.list, listInvoices),
     query(invoiceRoutes.get, getInvoice),
     command(paymentRoutes.payInvoice, payInvoice),

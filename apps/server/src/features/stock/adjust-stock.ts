@@ -19,7 +19,8 @@ export async function adjustStock(tx: Command, { orgId, reason, lines }: Input<t
     const { onHand } = shelf.batch(line.productId);
     if (onHand + line.qty < 0)
       throw stockRefusals.belowZero(name, onHand).at(`lines.${productIds.indexOf(line.productId)}.qty`);
-    shelf.move(line, { type: 'Adjust', refId: id, reason });
+    const isSpoilt = (reason === 'damage' || reason === 'expiry') && line.qty < 0;
+    shelf.move({ ...line, unsaleableQty: isSpoilt ? -line.qty : 0 }, { type: 'Adjust', refId: id, reason });
   }
   await shelf.save();
   tx.concerns({ id, label: org.name, sellerOrgId: orgId });

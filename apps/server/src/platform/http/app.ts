@@ -1,4 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { API_PREFIX } from '@dms/domain/core';
+import helmet from '@fastify/helmet';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import type { Endpoint, Services } from '../commands';
 import { serveSockets } from '../live/sockets';
@@ -10,6 +12,20 @@ import { serveWebApp } from './web-app';
 
 const MAX_JSON_BYTES = 2 * 1024 * 1024;
 
+// React Native for the web writes its styles inline. Uploads are fetched with the token and shown from blobs.
+const contentPolicy = {
+  defaultSrc: ["'self'"],
+  scriptSrc: ["'self'"],
+  styleSrc: ["'self'", "'unsafe-inline'"],
+  imgSrc: ["'self'", 'data:', 'blob:'],
+  connectSrc: ["'self'", 'data:', 'blob:'],
+  frameSrc: ['blob:'],
+  objectSrc: ['blob:'],
+  baseUri: ["'none'"],
+  formAction: ["'self'"],
+  frameAncestors: ["'self'"],
+};
+
 interface Parts {
   settings: Settings;
   services: Services;
@@ -18,13 +34,17 @@ interface Parts {
 }
 
 export async function createApp({ settings, services, endpoints, authenticate }: Parts): Promise<FastifyInstance> {
+  const { tls } = settings;
   const app = Fastify({
+    https: tls ? { cert: readFileSync(tls.certFile), key: readFileSync(tls.keyFile) } : null,
+    trustProxy: settings.trustedProxies ?? false,
     logger: { level: settings.logLevel },
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
     frameworkErrors: answerError,
   });
   app.setErrorHandler(answerError);
+  await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: contentPolicy } });
 
   let document: object | undefined;
   app.get(`${API_PREFIX}/health`, async () => ({ status: 'ok' }));

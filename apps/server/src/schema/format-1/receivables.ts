@@ -57,7 +57,7 @@ export const receivableTables = {
     {
       id: text,
       ...trade,
-      type: oneOf<'invoice' | 'opening' | 'debitNote' | 'creditNote' | 'payment'>(),
+      type: oneOf<'invoice' | 'opening' | 'debitNote' | 'creditNote' | 'payment' | 'reversal'>(),
       refId: text,
       number: text,
       /** Positive when the buyer owes more. */
@@ -159,6 +159,8 @@ export const receivableTables = {
       checks: ['unapplied between 0 and amount'],
     },
   ),
+  /** A reversal has its payment's id. */
+  reversals: table({ id: idOf('payments'), reason: text, byUserId: text, at: instant }),
   /** Which money settled which bill. A bill's balance is its amount less these. */
   allocations: table(
     { invoiceId: text, id: text, source: oneOf<'payment' | 'creditNote'>(), sourceId: text, amount: int, date },

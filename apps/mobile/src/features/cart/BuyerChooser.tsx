@@ -1,0 +1,47 @@
+import { orgRoutes } from '@dms/domain/accounts';
+import { useState } from 'react';
+import { useMe, useStored } from '../../platform';
+import { Button, Inline, RecordPickerDialog } from '../../ui';
+import { useText } from './strings';
+
+const useChosenBuyer = () => useStored<{ id: string; name: string } | null>('buyer', null);
+
+/** Whom the user is ordering for. The company's people have nobody until they choose. */
+export function useBuyerId(): string | undefined {
+  const { orgId, org } = useMe();
+  const [chosen] = useChosenBuyer();
+  return chosen?.id ?? (org.type === 'company' ? undefined : orgId);
+}
+
+/** Lets a rep or a seller order on a buyer's behalf. */
+export function BuyerChooser() {
+  const t = useText();
+  const { role, orgId, org } = useMe();
+  const [chosen, choose] = useChosenBuyer();
+  const [isOpen, setOpen] = useState(false);
+  if (role === 'retailer') return null;
+  const buysToo = org.type !== 'company';
+  return (
+    <Inline wrap>
+      <Button
+        kind={chosen || buysToo ? 'outlined' : 'next'}
+        label={chosen ? t('orderingFor', { name: chosen.name }) : t(buysToo ? 'orderForBuyer' : 'chooseBuyer')}
+        onPress={() => setOpen(true)}
+      />
+      {chosen && buysToo && <Button kind="text" label={t('orderForSelf')} onPress={() => choose(null)} />}
+      {isOpen && (
+        <RecordPickerDialog
+          title={t('chooseBuyer')}
+          route={orgRoutes.list}
+          request={role === 'salesRep' ? {} : { parentOrgId: orgId }}
+          optionOf={({ id, name }) => ({ value: id, label: name })}
+          onPick={({ id, name }) => {
+            choose({ id, name });
+            setOpen(false);
+          }}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </Inline>
+  );
+}

@@ -1,0 +1,36 @@
+import { defineStrings } from '../../platform';
+
+export const useText = defineStrings('deliveries', {
+  Dispatched: ['Dispatched', 'भेजा गया'],
+  Received: ['Received', 'मिल गया'],
+  ReceivedWithShortage: ['Received with shortage', 'कमी के साथ मिला'],
+  note: ['Delivery note', 'डिलीवरी नोट'],
+  view: ['Direction', 'दिशा'],
+  incoming: ['Coming in', 'आ रहा'],
+  outgoing: ['Going out', 'जा रहा'],
+  none: ['No deliveries yet', 'अभी कोई डिलीवरी नहीं'],
+  noneHint: ['A delivery note is made from an approved order.', 'डिलीवरी नोट स्वीकृत ऑर्डर से बनता है।'],
+  sent: ['Sent', 'भेजा'],
+  left: ['Left to send', 'भेजना बाक़ी'],
+  send: ['Send now', 'अभी भेजें'],
+  sendOf: ['Pieces of {{name}} to send', '{{name}} के भेजे जाने वाले नग'],
+  receivedOf: ['Pieces of {{name}} received', '{{name}} के मिले नग'],
+  reasonOf: ['Why {{name}} is short', '{{name}} कम क्यों है'],
+  shortage: ['Reason for the shortage', 'कमी का कारण'],
+  dispatch: ['Dispatch and invoice', 'भेजें और बिल बनाएँ'],
+  dispatchHint: [
+    'Quantities include free pieces. Dispatching issues the invoice.',
+    'मात्रा में मुफ़्त नग शामिल हैं। भेजते ही बिल बनता है।',
+  ],
+  receive: ['Receive goods', 'माल प्राप्त करें'],
+  post: ['Post GRN', 'GRN दर्ज करें'],
+  grnHint: [
+    'Change only what arrived short. A shortage is credited at once.',
+    'केवल कम आई मात्रा बदलें। कमी का क्रेडिट तुरंत मिलता है।',
+  ],
+  notANumber: ['Enter a number of pieces', 'नगों की संख्या लिखें'],
+  atMost: ['At most {{most}}', 'अधिकतम {{most}}'],
+  checkLine: ['Check {{name}}', '{{name}} जाँचें'],
+  order: ['Order', 'ऑर्डर'],
+  invoice: ['Invoice', 'बिल'],
+});

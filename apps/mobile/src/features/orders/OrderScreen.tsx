@@ -1,0 +1,90 @@
+import { limits } from '@dms/domain/core';
+import { deliveryRoutes } from '@dms/domain/deliveries';
+import { orderRoutes, orderStatusNames } from '@dms/domain/orders';
+import { navigate, useCommonText, useFormat, useParams, useRead } from '../../platform';
+import { Banner, Board, LinesList, Loaded, Row, Section, Stack, Timeline } from '../../ui';
+import { NoteShield } from '../deliveries';
+import { OrderActions } from './OrderActions';
+import { OrderShield } from './OrderShield';
+import { useText } from './strings';
+
+export function OrderView({ id }: { id: string }) {
+  const t = useText();
+  const common = useCommonText();
+  const f = useFormat();
+  const query = useRead(orderRoutes.get, { id });
+  const notes = useRead(deliveryRoutes.list, { orderId: id, limit: limits.pageSize }).data?.items ?? [];
+  return (
+    <Loaded query={query}>
+      {(order) => (
+        <LinesList
+          title={order.number}
+          query={query}
+          items={order.lines}
+          keyOf={(line) => line.productId}
+          header={
+            <Stack>
+              <Board
+                label={t('between', { buyer: order.buyerName, seller: order.sellerName })}
+                value={f.rupees(order.total)}
+                note={t('taxNote', { subtotal: f.rupees(order.subtotal), tax: f.rupees(order.tax) })}
+                aside={<OrderShield status={order.status} />}
+              />
+              {order.shortOfStock && <Banner tone="warn" message={t('short')} />}
+              <Section title={t('timeline')}>
+                <Timeline
+                  steps={order.timeline.map(({ status, at, byName, note }) => ({
+                    title: f.phrase(orderStatusNames[status]),
+                    detail: [f.instant(at), byName, note].filter(Boolean).join(' · '),
+                    state: status === 'Rejected' || status === 'Cancelled' ? 'stopped' : 'done',
+                  }))}
+                />
+              </Section>
+              {notes.length > 0 && (
+                <Section title={t('notes')} flush>
+                  {notes.map((note) => (
+                    <Row
+                      key={note.id}
+                      title={note.number}
+                      subtitle={f.date(note.dispatchedAt)}
+                      status={<NoteShield status={note.status} />}
+                      onPress={() => navigate('Delivery', { id: note.id })}
+                    />
+                  ))}
+                </Section>
+              )}
+            </Stack>
+          }
+          columns={[
+            { title: common('product'), cell: (line) => line.name, flex: 2 },
+            {
+              title: common('quantity'),
+              cell: ({ qty, freeQty, caseSize }) =>
+                freeQty > 0 ? t('plusFree', { qty: f.pieces(qty, caseSize), free: freeQty }) : f.pieces(qty, caseSize),
+              phone: 'fact',
+              align: 'right',
+            },
+            { title: t('price'), cell: (line) => f.rupees(line.price), phone: 'fact', align: 'right' },
+            {
+              title: t('sent'),
+              cell: (line) => f.pieces(line.sentPieces, line.caseSize),
+              phone: 'fact',
+              align: 'right',
+            },
+            {
+              title: common('amount'),
+              cell: (line) => f.rupees(line.qty * line.price - line.discount),
+              phone: 'value',
+              align: 'right',
+            },
+          ]}
+          footer={<OrderActions order={order} noteOnTheWay={notes.find(({ status }) => status === 'Dispatched')?.id} />}
+        />
+      )}
+    </Loaded>
+  );
+}
+
+export default function OrderScreen() {
+  return <OrderView id={useParams<'Order'>().id} />;
+}

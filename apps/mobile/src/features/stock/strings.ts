@@ -1,0 +1,33 @@
+import { defineStrings } from '../../platform';
+
+export const useText = defineStrings('stock', {
+  ok: ['In stock', 'स्टॉक में'],
+  low: ['Low', 'कम'],
+  out: ['Out of stock', 'ख़त्म'],
+  onHand: ['On hand', 'हाथ में'],
+  reserved: ['Reserved', 'रोका हुआ'],
+  available: ['Available', 'उपलब्ध'],
+  unsaleable: ['Unsaleable', 'बिकने लायक़ नहीं'],
+  reorderLevel: ['Reorder level', 'रीऑर्डर स्तर'],
+  adjust: ['Adjust stock', 'स्टॉक सुधारें'],
+  adjusted: ['Stock adjusted', 'स्टॉक सुधारा गया'],
+  change: ['Change in pieces', 'नगों में बदलाव'],
+  changeHint: ['Put a minus before pieces that leave', 'घटाने के लिए आगे माइनस लगाएँ'],
+  movement: ['Movement', 'आवाजाही'],
+  by: ['By', 'किसने'],
+  GRN: ['Goods received', 'माल मिला'],
+  Dispatch: ['Dispatched', 'भेजा गया'],
+  Adjust: ['Adjusted', 'सुधारा गया'],
+  Return: ['Returned', 'वापसी'],
+  opening: ['Opening stock', 'शुरुआती स्टॉक'],
+  production: ['Production', 'उत्पादन'],
+  count: ['Stock count', 'गिनती'],
+  damage: ['Damage', 'टूट-फूट'],
+  expiry: ['Expiry', 'एक्सपायरी'],
+  counterSale: ['Counter sale', 'काउंटर बिक्री'],
+  none: ['No stock yet', 'अभी कोई स्टॉक नहीं'],
+  noneHint: [
+    'Receive a delivery, or enter opening stock with Adjust stock.',
+    'डिलीवरी लें, या स्टॉक सुधारें से शुरुआती स्टॉक लिखें।',
+  ],
+});

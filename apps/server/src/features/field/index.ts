@@ -1,3 +1,0 @@
-import type { Feature } from '../../platform/commands';
-
-export const field: Feature = {};
