@@ -1,2 +1,1 @@
 export * from './claims';
-export * from './settlement';

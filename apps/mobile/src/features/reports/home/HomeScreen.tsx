@@ -1,0 +1,28 @@
+import { dashboardRoute } from '@dms/domain/reports';
+import { useRead, useStored } from '../../../platform';
+import { Columns, Loaded, Screen, Stack } from '../../../ui';
+import { Headline } from './Headline';
+import { Standing } from './Standing';
+import { Trend } from './Trend';
+import { WaitingWork } from './WaitingWork';
+
+export default function HomeScreen() {
+  const [days, setDays] = useStored('home/days', 30);
+  const query = useRead(dashboardRoute, { days }, { keepPrevious: true });
+  return (
+    <Loaded query={query}>
+      {(figures) => (
+        <Screen query={query}>
+          <Columns min={320} gap="lg">
+            <Stack gap="lg">
+              <Headline figures={figures} />
+              <WaitingWork waiting={figures.waiting} />
+              <Standing figures={figures} />
+            </Stack>
+            <Trend figures={figures} days={days} onDays={setDays} />
+          </Columns>
+        </Screen>
+      )}
+    </Loaded>
+  );
+}
