@@ -4,7 +4,15 @@ export { download, useDownload, useFileBytes, useImageUri } from './api/download
 export { ApiError, messageOf } from './api/errors';
 export { useLiveNotifications, type LiveNotification } from './api/live';
 export { useOnline } from './api/online';
-export { requestWith, usePages, useRead, type ItemOf, type ListRoute, type ReadState } from './api/reads';
+export {
+  requestWith,
+  useOfflineCopy,
+  usePages,
+  useRead,
+  type ItemOf,
+  type ListRoute,
+  type ReadState,
+} from './api/reads';
 export { canChooseServer, parseServerAddress, setServerAddress, useServer } from './api/serverAddress';
 export { startSession, updateUser, useMe, useSession } from './api/session';
 export { signOut } from './api/signOut';

@@ -25,7 +25,12 @@ const namedNote = deliveryNote.extend({
 
 const deliveryDetail = namedNote.extend({
   lines: z.array(
-    productLabel.extend({ sentQty: z.int(), receivedQty: z.int(), shortageReason: z.string().nullable() }),
+    productLabel.extend({
+      sentQty: z.int(),
+      receivedQty: z.int(),
+      shortageReason: z.string().nullable(),
+      photoId: z.string().nullable(),
+    }),
   ),
 });
 export type DeliveryDetail = z.infer<typeof deliveryDetail>;
@@ -68,7 +73,12 @@ export const deliveryRoutes = {
     roles: who.traders,
     input: z.object({
       lines: field.lines(
-        z.object({ productId: field.id, receivedQty: field.pieces, shortageReason: field.anyText(500).nullish() }),
+        z.object({
+          productId: field.id,
+          receivedQty: field.pieces,
+          shortageReason: field.anyText(500).nullish() /** An upload that shows the shortage. */,
+          photoId: field.id.nullish(),
+        }),
       ),
     }),
     output: deliveryNote,

@@ -1,7 +1,8 @@
 import { orgRoutes } from '@dms/domain/accounts';
 import { useState } from 'react';
-import { useMe, useStored } from '../../platform';
+import { navigate, useMe, useStored } from '../../platform';
 import { Button, Inline, RecordPickerDialog } from '../../ui';
+import { putInCart, type CartLine } from './drafts';
 import { useText } from './strings';
 
 const useChosenBuyer = () => useStored<{ id: string; name: string } | null>('buyer', null);
@@ -11,6 +12,17 @@ export function useBuyerId(): string | undefined {
   const { orgId, org } = useMe();
   const [chosen] = useChosenBuyer();
   return chosen?.id ?? (org.type === 'company' ? undefined : orgId);
+}
+
+/** Opens the user's own cart with these lines in it, whoever was chosen before. */
+export function useOrderAgain() {
+  const { orgId } = useMe();
+  const [, choose] = useChosenBuyer();
+  return (lines: readonly CartLine[]) => {
+    choose(null);
+    putInCart(orgId, lines);
+    navigate('Cart');
+  };
 }
 
 /** Lets a rep or a seller order on a buyer's behalf. */

@@ -10,6 +10,7 @@ export default function ProductsScreen() {
   return (
     <RecordList
       name="products"
+      exportAs="products"
       route={productRoutes.list}
       request={{}}
       search={t('search')}

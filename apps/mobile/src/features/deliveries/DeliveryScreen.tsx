@@ -3,6 +3,7 @@ import { documentRoutes } from '@dms/domain/documents';
 import { navigate, useCanOpen, useCommonText, useFormat, useMe, useParams, useRead } from '../../platform';
 import { Actions, Board, Button, LinesList, Loaded, Row, Section, Stack } from '../../ui';
 import { PrintButton } from '../documents';
+import { UploadThumbnail } from '../uploads';
 import { NoteShield } from './NoteShield';
 import { useText } from './strings';
 
@@ -45,6 +46,12 @@ export default function DeliveryScreen() {
               align: 'right',
             },
             { title: t('shortage'), cell: (line) => line.shortageReason ?? '', phone: 'below', flex: 2 },
+            {
+              title: t('photo'),
+              cell: ({ photoId, name }) =>
+                photoId && keepsBooks && <UploadThumbnail id={photoId} name={name} size={64} />,
+              phone: 'below',
+            },
           ]}
           footer={
             keepsBooks && (

@@ -1,7 +1,8 @@
 import { deliveryRefusals, deliveryRoutes, type DeliveryDetail } from '@dms/domain/deliveries';
 import { useState } from 'react';
 import { replace, useCommand, useCommonText, useFormat, useParams, useRead } from '../../platform';
-import { Actions, Board, Button, Field, Input, LinesList, Loaded } from '../../ui';
+import { Actions, Board, Button, Field, Input, LinesList, Loaded, Stack } from '../../ui';
+import { PhotoField } from '../uploads';
 import { useText } from './strings';
 import { usePieceCounts } from './usePieceCounts';
 
@@ -13,6 +14,7 @@ function GrnForm({ note }: { note: DeliveryDetail }) {
   const f = useFormat();
   const { countOf, inputFor, areValid } = usePieceCounts(note.lines, (line) => line.sentQty);
   const [reasons, setReasons] = useState<Record<string, string>>({});
+  const [photos, setPhotos] = useState<Record<string, string | null>>({});
   const [wasTried, setTried] = useState(false);
   const receive = useCommand(deliveryRoutes.receive, { onDone: ({ id }) => replace('Delivery', { id }) });
   const isShort = (line: Line) => countOf(line) < line.sentQty;
@@ -25,6 +27,7 @@ function GrnForm({ note }: { note: DeliveryDetail }) {
       productId: line.productId,
       receivedQty: countOf(line),
       shortageReason: reasons[line.productId],
+      photoId: photos[line.productId],
     }));
     void receive.run({ id: note.id, lines });
   }
@@ -49,18 +52,28 @@ function GrnForm({ note }: { note: DeliveryDetail }) {
           flex: 2,
           cell: (line) =>
             isShort(line) && (
-              <Field
-                label={t('shortage')}
-                error={
-                  wasTried && lacksReason(line) ? f.phrase(deliveryRefusals.shortageNeedsReason().sentence) : undefined
-                }
-              >
-                <Input
-                  label={t('reasonOf', { name: line.name })}
-                  value={reasons[line.productId] ?? ''}
-                  onChangeText={(reason) => setReasons((before) => ({ ...before, [line.productId]: reason }))}
+              <Stack gap="sm">
+                <Field
+                  label={t('shortage')}
+                  error={
+                    wasTried && lacksReason(line)
+                      ? f.phrase(deliveryRefusals.shortageNeedsReason().sentence)
+                      : undefined
+                  }
+                >
+                  <Input
+                    label={t('reasonOf', { name: line.name })}
+                    value={reasons[line.productId] ?? ''}
+                    onChangeText={(reason) => setReasons((before) => ({ ...before, [line.productId]: reason }))}
+                  />
+                </Field>
+                <PhotoField
+                  label={t('photo')}
+                  optional
+                  value={photos[line.productId]}
+                  onChange={(id) => setPhotos((before) => ({ ...before, [line.productId]: id }))}
                 />
-              </Field>
+              </Stack>
             ),
         },
       ]}

@@ -17,6 +17,7 @@ export const useText = defineStrings('deliveries', {
   receivedOf: ['Pieces of {{name}} received', '{{name}} के मिले नग'],
   reasonOf: ['Why {{name}} is short', '{{name}} कम क्यों है'],
   shortage: ['Reason for the shortage', 'कमी का कारण'],
+  photo: ['Photo', 'फ़ोटो'],
   dispatch: ['Dispatch and invoice', 'भेजें और बिल बनाएँ'],
   dispatchHint: [
     'Quantities include free pieces. Dispatching issues the invoice.',

@@ -1,7 +1,7 @@
 import { canMove, orderRoutes, type OrderDetail } from '@dms/domain/orders';
 import { navigate, useCommand, useCommonText, useMe } from '../../platform';
 import { Actions, askReason, Button } from '../../ui';
-import { putInCart } from '../cart';
+import { useOrderAgain } from '../cart';
 import { useText } from './strings';
 
 function EndButton({
@@ -29,16 +29,12 @@ export function OrderActions({ order, noteOnTheWay }: { order: OrderDetail; note
   const common = useCommonText();
   const { role, orgId } = useMe();
   const approve = useCommand(orderRoutes.approve);
+  const orderAgain = useOrderAgain();
   const { id, status } = order;
   const isRep = role === 'salesRep';
   const isSeller = !isRep && orgId === order.sellerOrgId;
   const isBuyer = orgId === order.buyerOrgId;
   const mayCancel = isSeller ? status === 'Approved' : (isBuyer || isRep) && canMove(status, 'cancelAsBuyer');
-
-  function orderAgain() {
-    putInCart(orgId, order.lines);
-    navigate('Cart');
-  }
 
   return (
     <Actions>
@@ -63,7 +59,11 @@ export function OrderActions({ order, noteOnTheWay }: { order: OrderDetail; note
         <Button kind="next" label={t('receive')} onPress={() => navigate('Grn', { id: noteOnTheWay })} />
       )}
       {isBuyer && !noteOnTheWay && (
-        <Button kind={status === 'Delivered' ? 'next' : 'outlined'} label={t('again')} onPress={orderAgain} />
+        <Button
+          kind={status === 'Delivered' ? 'next' : 'outlined'}
+          label={t('again')}
+          onPress={() => orderAgain(order.lines)}
+        />
       )}
     </Actions>
   );

@@ -18,6 +18,7 @@ export default function OrdersScreen() {
   return (
     <RecordList
       name="orders"
+      exportAs="orders"
       route={orderRoutes.list}
       request={{}}
       search={t('search')}

@@ -13,6 +13,7 @@ export default function InvoicesScreen() {
   return (
     <RecordList
       name="invoices"
+      exportAs="invoices"
       route={invoiceRoutes.list}
       request={{}}
       filters={[

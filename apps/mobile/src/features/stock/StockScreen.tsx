@@ -17,6 +17,7 @@ export default function StockScreen() {
     <>
       <RecordList
         name="stock"
+        exportAs="stock"
         route={stockRoutes.list}
         request={{ orgId }}
         keyOf={(item) => item.productId}

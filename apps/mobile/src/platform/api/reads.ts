@@ -1,4 +1,4 @@
-import { addressOf, type Output, type Page, type Request, type Route } from '@dms/domain/core';
+import { addressOf, limits, type Output, type Page, type Request, type Route } from '@dms/domain/core';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type * as z from 'zod';
@@ -62,6 +62,29 @@ export function usePages<R extends ListRoute>(route: R, request: Request<R>, opt
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage({ cancelRefetch: query.isRefetching });
   };
   return { ...query, items, loadMore };
+}
+
+const COPY_FRESH_MS = 15 * 60_000;
+
+/** All of a list, kept for offline use. It is too heavy to follow each change, so it is read again only when old. */
+export function useOfflineCopy<R extends ListRoute>(route: R, request: Request<R>, { enabled = true } = {}) {
+  return useQuery({
+    ...optionsOf('whole', { ...route, topics: [] }, request, {
+      enabled,
+      staleTime: COPY_FRESH_MS,
+      refetchAfterCommands: false,
+    }),
+    async queryFn({ signal }) {
+      const items: ItemOf<R>[] = [];
+      let cursor: string | null | undefined;
+      do {
+        const page: Output<R> = await call(route, { ...request, limit: limits.pageSize, cursor }, { signal });
+        items.push(...page.items);
+        cursor = page.nextCursor;
+      } while (cursor);
+      return items;
+    },
+  });
 }
 
 /** What the kit needs to show a read's state. Every TanStack query has it. */

@@ -15,6 +15,7 @@ import { clearExpiredSessions, signOut } from './sessions';
 import { signIn } from './sign-in';
 import { listTerritories } from './territories';
 import { clearOldAttempts } from './throttle';
+import { partnersExport } from './partners-export';
 
 export { findCompany, foundCompany } from './company';
 export { hashPassword, makeUpPassword } from './passwords';
@@ -64,5 +65,5 @@ export const accounts: Feature = {
     { name: 'clear old password attempts', every: 'hour', run: clearOldAttempts },
   ],
   tasks: [findTraces],
-  listExports: accountExports,
+  listExports: [...accountExports, partnersExport],
 };

@@ -3,11 +3,13 @@ import { command, query, type Feature } from '../../platform/commands';
 import { getPricedProduct, setTierPrices } from './prices';
 import { createProduct, listProducts, updateProduct } from './products';
 import { listCatalog } from './sellables';
+import { productsExport } from './products-export';
 
 export { findProducts, type ProductRow } from './products';
 export { findSellables, priceFor, type Sellable } from './sellables';
 
 export const catalog: Feature = {
+  listExports: [productsExport],
   endpoints: [
     query(priceRoutes.get, getPricedProduct),
     command(priceRoutes.setTiers, setTierPrices),

@@ -29,7 +29,7 @@ export async function getDelivery(reader: Reader, { id }: { id: string }): Promi
     .selectFrom('deliveryLines')
     .innerJoin('products', 'products.id', 'productId')
     .select([...label, total('sentQty').as('sentQty'), total('receivedQty').as('receivedQty')])
-    .select((eb) => eb.fn.max('shortageReason').as('shortageReason'))
+    .select((eb) => [eb.fn.max('shortageReason').as('shortageReason'), eb.fn.max('photoId').as('photoId')])
     .where('noteId', '=', id)
     .groupBy([...label, 'position'])
     .orderBy('position')

@@ -7,6 +7,7 @@ import { notify } from '../notifications';
 import { lockOrder, recordArrival } from '../orders';
 import { creditInvoice } from '../receivables';
 import { moveStock } from '../stock';
+import { attachUpload } from '../uploads';
 
 type Grn = Input<typeof deliveryRoutes.receive>;
 type NoteLine = Row<'deliveryLines'>;
@@ -26,7 +27,7 @@ function countAgainst(sentLines: NoteLine[], counted: Grn['lines']): NoteLine[] 
   const uncounted = new Map<string, NoteLine[]>();
   for (const line of sentLines) uncounted.set(line.productId, [...(uncounted.get(line.productId) ?? []), line]);
 
-  const lines = counted.flatMap(({ productId, receivedQty, shortageReason }, index) => {
+  const lines = counted.flatMap(({ productId, receivedQty, shortageReason = null, photoId = null }, index) => {
     const batches = uncounted.get(productId);
     if (!batches) throw deliveryRefusals.everyLineOnce().at(`lines.${index}.productId`);
     uncounted.delete(productId);
@@ -43,7 +44,7 @@ function countAgainst(sentLines: NoteLine[], counted: Grn['lines']): NoteLine[] 
         ...batch,
         receivedQty: received,
         shortQty,
-        shortageReason: shortQty > 0 ? (shortageReason ?? null) : null,
+        ...(shortQty > 0 && { shortageReason, photoId }),
       };
     });
   });
@@ -61,6 +62,9 @@ export async function receiveGoods(tx: Command, { id, lines: counted }: Grn): Pr
 
   const lines = countAgainst(await linesOfNote(tx.db, { id }), counted);
   const short = lines.filter(({ shortQty }) => shortQty > 0);
+  for (const { photoId } of short) {
+    if (photoId) await attachUpload(tx, photoId, { orgIds: [sellerOrgId, buyerOrgId] }, { pictureOnly: true });
+  }
   const receipt = {
     id,
     status: short.length > 0 ? 'ReceivedWithShortage' : 'Received',

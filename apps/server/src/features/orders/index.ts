@@ -7,12 +7,14 @@ import { flagShortOrders } from './flag-short-orders';
 import { orderPlaced, placeOrder } from './place-order';
 import { quoteOrder } from './quote-order';
 import { getOrder, listOrders } from './read-orders';
+import { ordersExport } from './orders-export';
 
 export { recordArrival, recordDispatch } from './fulfilment';
 export { lockAsSeller, lockOrder, piecesToSend, type LockedOrder } from './order';
 export { approveOrder, orderPlaced, placeOrder };
 
 export const orders: Feature = {
+  listExports: [ordersExport],
   endpoints: [
     query(orderingRoutes.quote, quoteOrder),
     command(orderingRoutes.place, placeOrder),

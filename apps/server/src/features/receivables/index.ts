@@ -4,6 +4,7 @@ import { receivableChecks } from './checks';
 import { payInvoice } from './pay-invoice';
 import { getInvoice, listInvoices } from './read-invoices';
 import { reversePayment } from './reverse-payment';
+import { invoicesExport } from './invoices-export';
 
 export { changeOpenOrders, checkCredit, findAccount, setCreditTerms } from './account';
 export { creditInvoice, creditNoteIssued, type CreditNoteRow } from './credit-invoice';
@@ -11,6 +12,7 @@ export { findInvoice } from './invoices';
 export { invoiceIssued, issueInvoice, type InvoiceLine, type InvoiceRow, type LineToBill } from './issue-invoice';
 
 export const receivables: Feature = {
+  listExports: [invoicesExport],
   endpoints: [
     command(paymentRoutes.reverse, reversePayment),
     query(invoiceRoutes.list, listInvoices),

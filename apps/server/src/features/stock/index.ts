@@ -4,12 +4,14 @@ import { adjustStock } from './adjust-stock';
 import { stockChecks } from './checks';
 import { getStockItem, listLedger, listStock } from './read-stock';
 import { setReorderLevel } from './set-reorder-level';
+import { stockExport } from './stock-export';
 
 export { releaseStock, reserveStock, shipStock } from './reservations';
 export { moveStock, Shelf } from './shelf';
 export { reservationsTrimmed } from './trim-reservations';
 
 export const stock: Feature = {
+  listExports: [stockExport],
   endpoints: [
     query(stockRoutes.get, getStockItem),
     query(stockRoutes.ledger, listLedger),

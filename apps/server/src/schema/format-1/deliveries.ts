@@ -29,6 +29,7 @@ export const deliveryTables = {
       shortQty: initially<number>(0, int),
       refusedQty: initially<number>(0, int),
       shortageReason: nullable(text),
+      photoId: nullable(text),
     },
     { key: ['noteId', 'productId', 'batchNo'], checks: ['"receivedQty" + "shortQty" + "refusedQty" <= "sentQty"'] },
   ),
