@@ -153,7 +153,7 @@ test('offline, the whole catalog can be searched and a cart kept', async ({ worl
   await expect(input(shop, 'Quantity of Soap')).toBeVisible();
   await shop.context().setOffline(true);
   await expect(text(shop, /last updated/i)).toBeVisible();
-  await input(shop, 'Search by name or SKU').fill('TEA');
+  await shop.getByPlaceholder('Search by name or SKU').fill('TEA');
   await expect(input(shop, 'Quantity of Soap')).toBeHidden();
   await input(shop, 'Quantity of Tea').fill('3');
   await expect(button(shop, 'Review order (1)')).toBeEnabled();
