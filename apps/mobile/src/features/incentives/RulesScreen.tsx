@@ -1,0 +1,54 @@
+import { incentiveRuleRoutes, type IncentiveRule } from '@dms/domain/incentives';
+import { useState } from 'react';
+import { useCommand, useCommonText, useFormat, useMe } from '../../platform';
+import { Button, confirm, RecordList } from '../../ui';
+import { rewardOf } from './parts';
+import { RuleDialog } from './RuleDialog';
+import { useText } from './strings';
+
+export default function RulesScreen() {
+  const t = useText();
+  const common = useCommonText();
+  const f = useFormat();
+  const { staff } = useMe();
+  const [adding, setAdding] = useState(false);
+  const withdraw = useCommand(incentiveRuleRoutes.withdraw);
+  const ask = async ({ id, name }: IncentiveRule) =>
+    (await confirm({ title: name, message: t('withdrawHint'), action: t('withdraw'), danger: true })) &&
+    withdraw.run({ id });
+  return (
+    <>
+      <RecordList
+        name="incentive-rules"
+        route={incentiveRuleRoutes.list}
+        columns={[
+          { title: common('name'), cell: (rule) => rule.name },
+          { title: t('tiers'), cell: (rule) => rule.orgTypes.map((tier) => common(tier)).join(', ') },
+          {
+            title: t('month'),
+            cell: (rule) => `${f.period(rule.firstPeriod)} – ${rule.lastPeriod ? f.period(rule.lastPeriod) : '…'}`,
+          },
+          {
+            title: t('slabs'),
+            flex: 2,
+            phone: 'below',
+            cell: (rule) =>
+              rule.slabs.map((slab) => t('slab', { reward: rewardOf(slab), from: f.rupees(slab.from) })).join(' · '),
+          },
+          {
+            title: '',
+            phone: 'status',
+            cell: (rule) =>
+              !staff &&
+              rule.state !== 'ended' && (
+                <Button kind="text" danger label={t('withdraw')} needsNetwork onPress={() => ask(rule)} />
+              ),
+          },
+        ]}
+        actions={[!staff && { label: t('addRule'), kind: 'next', onPress: () => setAdding(true) }]}
+        empty={{ title: t('noRules'), message: t('noRulesHint') }}
+      />
+      {adding && <RuleDialog onClose={() => setAdding(false)} />}
+    </>
+  );
+}
