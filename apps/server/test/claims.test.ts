@@ -1,3 +1,4 @@
+import { orgRoutes } from '@dms/domain/accounts';
 import { claimRoutes } from '@dms/domain/claims';
 import { expect, it } from 'vitest';
 import { claimsOf, JUNE, MAY, withTenPercentOff } from './support/claims';
@@ -66,4 +67,18 @@ it('loses no credit that arrives with the approval', async () => {
   const claims = await claimsOf(distributor);
   expect(claims.at(-1)?.amount).toBe(approved.amount);
   expect(claims.reduce((sum, { amount }) => sum + amount, 0)).toBe(rupees(70));
+});
+
+it('settles once, along the chain on the invoice, and leaves the middle tier even', async () => {
+  const { world, admin, superStockist, distributor } = await withTenPercentOff();
+  await world.delivered({ soap: 10 });
+  const parentOrgId = (await world.addPartner('superStockist')).orgId;
+  await admin.call(orgRoutes.move, { id: distributor.orgId, parentOrgId, creditLimit: 0 });
+  await world.travelTo(MAY);
+  const { id } = await admin.call(claimRoutes.approve, { id: (await claimsOf(distributor))[0]!.id });
+  expect((await admin.call(claimRoutes.settle, { id })).creditNotes).toMatchObject([
+    { sellerOrgId: admin.orgId, buyerOrgId: superStockist.orgId, amount: rupees(100) },
+    { sellerOrgId: superStockist.orgId, buyerOrgId: distributor.orgId, amount: rupees(100) },
+  ]);
+  await expect(admin.call(claimRoutes.settle, { id })).rejects.toMatchObject({ code: 'nothingToSettle' });
 });

@@ -54,6 +54,7 @@ const deeds: Record<string, Phrase> = {
   'POST /incentive-approvals': phrase("Approved a month's incentives", 'महीने के प्रोत्साहन स्वीकृत किए'),
   'POST /incentive-payouts': phrase("Paid a month's incentives", 'महीने के प्रोत्साहनों का भुगतान किया'),
   'POST /claims/:id/approve': phrase('Approved a claim', 'क्लेम स्वीकृत किया'),
+  'POST /claims/:id/settle': phrase('Settled a claim', 'क्लेम निपटाया'),
 };
 
 /** A command that has no wording reads as its path: `POST /claims/:id/settle` as "Claims: settle". */

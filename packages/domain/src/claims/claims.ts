@@ -104,10 +104,21 @@ export const claimRoutes = {
     input: noInput,
     output: claimDetail,
   }),
+  settle: route({
+    method: 'POST',
+    path: '/claims/:id/settle',
+    summary: 'Settle an approved claim down the chain, as credit notes without GST',
+    roles: who.admin,
+    ownerOnly: true,
+    input: noInput,
+    output: claimDetail,
+  }),
 };
 
 export const claimRefusals = refusals(409, {
   claimMonthNotEnded: () =>
     phrase('A claim can be approved once its month has ended', 'क्लेम महीना ख़त्म होने पर ही स्वीकृत हो सकता है'),
   claimApproved: () => phrase('This claim is already approved', 'यह क्लेम पहले ही स्वीकृत है'),
+  nothingToSettle: () =>
+    phrase('Only an approved, unsettled claim can be settled', 'केवल स्वीकृत और बकाया क्लेम ही निपटाया जा सकता है'),
 });

@@ -1,4 +1,4 @@
-export type Series = 'invoice' | 'creditNote' | 'debitNote' | 'receipt';
+export type Series = 'invoice' | 'creditNote' | 'debitNote' | 'receipt' | 'commercialCredit';
 
 const MAX_NUMBER_LENGTH = 16;
 

@@ -7,7 +7,7 @@ import { addToClaim } from './accrue';
 import { findClaim, getClaim } from './read-claims';
 
 /** Names the claim as the command's subject, tells its claimant, and gives it as it now stands. */
-async function reportMove(tx: Command, { id, orgId, orgName, period, amount }: Claim, title: Phrase) {
+export async function reportMove(tx: Command, { id, orgId, orgName, period, amount }: Claim, title: Phrase) {
   tx.concerns({ id, label: `${orgName}, ${period}`, buyerOrgId: orgId });
   tx.changed('claims', ['admins', `org:${orgId}`]);
   if (amount > 0) {

@@ -5,6 +5,7 @@ import { accrueClaims } from './accrue';
 import { approveClaim } from './approve-claim';
 import { claimChecks } from './checks';
 import { getClaim, listClaimLines, listClaims } from './read-claims';
+import { settleClaim } from './settle-claim';
 
 const claimed = phrase('Claimed', 'क्लेम राशि');
 
@@ -14,6 +15,7 @@ export const claims: Feature = {
     query(claimRoutes.get, getClaim),
     query(claimRoutes.lines, listClaimLines),
     command(claimRoutes.approve, approveClaim),
+    command(claimRoutes.settle, settleClaim),
   ],
   reactions: accrueClaims,
   checks: claimChecks,

@@ -18,7 +18,7 @@ const count = prepared((db, counter: { orgId: string; series: Series; financialY
     .returning('last'),
 );
 
-const prefixes = { creditNote: 'CN', debitNote: 'DBN', receipt: 'RCT' };
+const prefixes = { creditNote: 'CN', debitNote: 'DBN', receipt: 'RCT', commercialCredit: 'CCN' };
 
 /** The counter moves in the document's own transaction, so numbers have no gaps. */
 export async function nextNumber(tx: Command, seller: OrgRow, series: Series) {

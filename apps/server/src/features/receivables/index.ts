@@ -7,6 +7,7 @@ import { reversePayment } from './reverse-payment';
 import { invoicesExport } from './invoices-export';
 
 export { changeOpenOrders, checkCredit, findAccount, setCreditTerms } from './account';
+export { issueCommercialCredit } from './commercial-credit';
 export { creditInvoice, creditNoteIssued, type CreditNoteRow } from './credit-invoice';
 export { findInvoice } from './invoices';
 export { invoiceIssued, issueInvoice, type InvoiceLine, type InvoiceRow, type LineToBill } from './issue-invoice';
