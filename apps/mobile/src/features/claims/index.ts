@@ -1,3 +1,5 @@
+import { who } from '@dms/domain/core';
+import { mdiCashRefund } from '@mdi/js';
 import { defineFeature } from '../../platform';
 
 declare global {
@@ -7,4 +9,21 @@ declare global {
   }
 }
 
-export const claimsFeature = defineFeature({ screens: {} });
+export const claimsFeature = defineFeature({
+  screens: {
+    Claims: {
+      path: 'claims',
+      title: ['Scheme claims', 'स्कीम क्लेम'],
+      roles: who.sellers,
+      menu: { group: 'money', icon: mdiCashRefund },
+      load: () => import('./ClaimsScreen'),
+    },
+    Claim: {
+      path: 'claims/:id',
+      title: ['Claim', 'क्लेम'],
+      roles: who.sellers,
+      parent: 'Claims',
+      load: () => import('./ClaimScreen'),
+    },
+  },
+});
