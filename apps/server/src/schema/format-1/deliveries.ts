@@ -16,7 +16,14 @@ export const deliveryTables = {
       receivedAt: nullable(instant),
       receivedByUserId: nullable(text),
     },
-    { indexes: [{ on: ['orderId'] }, { on: ['buyerOrgId', 'id'] }, { on: ['sellerOrgId', 'id'] }] },
+    {
+      indexes: [
+        { on: ['orderId'] },
+        { on: ['buyerOrgId', 'id'] },
+        { on: ['sellerOrgId', 'id'] },
+        { on: ['buyerOrgId', 'status'] },
+      ],
+    },
   ),
   deliveryLines: table(
     {

@@ -24,7 +24,13 @@ export const orderTables = {
       createdAt: instant,
     },
     {
-      indexes: [{ on: ['number'], unique: true }, { on: ['buyerOrgId', 'id'] }, { on: ['sellerOrgId', 'id'] }],
+      indexes: [
+        { on: ['number'], unique: true },
+        { on: ['buyerOrgId', 'id'] },
+        { on: ['sellerOrgId', 'id'] },
+        { on: ['sellerOrgId', 'status'] },
+        { on: ['buyerOrgId', 'status'] },
+      ],
       checks: ['"openValue" >= 0', '"notesInTransit" >= 0'],
     },
   ),

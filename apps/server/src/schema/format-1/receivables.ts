@@ -93,7 +93,8 @@ export const receivableTables = {
       indexes: [
         { on: ['sellerOrgId', 'id'] },
         { on: ['buyerOrgId', 'id'] },
-        { on: ['buyerOrgId', 'sellerOrgId', 'dueDate'], where: 'balance > 0' },
+        { on: ['buyerOrgId', 'date'] },
+        { on: ['buyerOrgId', 'sellerOrgId', 'dueDate', 'balance'], where: 'balance > 0' },
       ],
       checks: ['balance between 0 and amount', 'paid >= 0'],
       wide: true,
