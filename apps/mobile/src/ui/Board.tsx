@@ -7,7 +7,7 @@ interface Props {
   label?: string;
   value?: ReactNode;
   note?: ReactNode;
-  /** Beside the figure, such as a shield. */
+  /** Beside the label, such as a shield. The figure keeps the whole width, so that it does not wrap. */
   aside?: ReactNode;
   children?: ReactNode;
 }
@@ -19,13 +19,13 @@ export function Board({ label, value, note, aside, children }: Props) {
     <View style={[styles.board, { backgroundColor: colors.board }]}>
       <View style={[styles.keyline, { borderColor: colors.onBoard }]}>
         <OnBoardContext value>
-          <View style={styles.headline}>
-            <View style={styles.fact}>
-              {label ? <Text variant="small">{label}</Text> : null}
-              <Words variant="figure">{value}</Words>
-              <Words variant="small">{note}</Words>
+          <View>
+            <View style={styles.headline}>
+              <View style={styles.label}>{label ? <Text variant="small">{label}</Text> : null}</View>
+              {aside}
             </View>
-            {aside}
+            <Words variant="figure">{value}</Words>
+            <Words variant="small">{note}</Words>
           </View>
           {children}
         </OnBoardContext>
@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
   board: { borderRadius: radius.board, padding: space.xs },
   keyline: { borderRadius: radius.board - 3, borderWidth: 1.5, padding: space.lg, gap: space.md },
   headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.sm },
-  fact: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });
