@@ -4,6 +4,12 @@ import { audit } from './audit';
 import { catalog } from './catalog';
 import { claims } from './claims';
 import { deliveries } from './deliveries';
+import { desk } from './desk';
+import { field } from './field';
+import { recalls } from './recalls';
+import { suggestions } from './suggestions';
+import { disputes } from './disputes';
+import { imports } from './imports';
 import { documents } from './documents';
 import { housekeeping } from './housekeeping';
 import { incentives } from './incentives';
@@ -19,13 +25,18 @@ import { sheets } from './sheets';
 import { stock } from './stock';
 import { uploads } from './uploads';
 
-const listed = [
+const audited = [
   accounting,
   accounts,
-  audit,
   catalog,
   claims,
   deliveries,
+  desk,
+  field,
+  recalls,
+  suggestions,
+  disputes,
+  imports,
   documents,
   housekeeping,
   incentives,
@@ -40,6 +51,7 @@ const listed = [
   stock,
   uploads,
 ];
+const listed = [...audited, audit(audited.flatMap(({ endpoints = [] }) => endpoints.map(({ route }) => route)))];
 const features = [...listed, sheets(listed.flatMap((feature) => feature.listExports ?? []))];
 
 export const endpoints = features.flatMap((feature) => feature.endpoints ?? []);

@@ -38,6 +38,7 @@ export const proposalRoutes = {
     method: 'POST',
     path: '/proposals',
     summary: "Propose a new buyer of your own or, as a rep, a shop in your territory. A rep's credit terms are ignored",
+    deed: phrase('Proposed a partner', 'पार्टनर का प्रस्ताव रखा'),
     roles: proposers,
     ownerOnly: true,
     input: orgDetails
@@ -67,6 +68,7 @@ export const proposalRoutes = {
     method: 'POST',
     path: '/proposals/:id/approve',
     summary: 'Add the proposed partner, with its details as the admin settles them',
+    deed: phrase('Approved a proposed partner', 'प्रस्तावित पार्टनर स्वीकृत किया'),
     roles: ['admin'],
     ownerOnly: true,
     input: newPartner,
@@ -76,6 +78,7 @@ export const proposalRoutes = {
     method: 'POST',
     path: '/proposals/:id/reject',
     summary: 'Turn down a proposed partner',
+    deed: phrase('Rejected a proposed partner', 'प्रस्तावित पार्टनर अस्वीकार किया'),
     roles: ['admin'],
     ownerOnly: true,
     input: z.object({ reason: field.reason }),

@@ -31,6 +31,7 @@ export const sessionRoutes = {
     method: 'POST',
     path: '/sessions',
     summary: 'Sign in with a user ID or e-mail',
+    deed: phrase('Signed in', 'साइन इन किया'),
     roles: 'public',
     input: z.object({ login: field.text(254).toLowerCase(), password: typedPassword }),
     output: z.object({ token: z.string(), user: me }),
@@ -39,6 +40,7 @@ export const sessionRoutes = {
     method: 'DELETE',
     path: '/sessions/current',
     summary: 'End this session',
+    deed: phrase('Signed out', 'साइन आउट किया'),
     roles: who.everyone,
     openBefore: 'password',
     input: noInput,
@@ -58,6 +60,7 @@ export const sessionRoutes = {
     method: 'POST',
     path: '/me/password',
     summary: 'Change your password, which ends your other sessions',
+    deed: phrase('Changed own password', 'अपना पासवर्ड बदला'),
     roles: who.everyone,
     openBefore: 'password',
     input: z

@@ -1,3 +1,2 @@
 export * from './audit';
-export * from './deeds';
 export * from './details';

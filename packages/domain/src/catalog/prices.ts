@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { field, noInput, route, who } from '../core';
+import { field, noInput, phrase, route, who } from '../core';
 import { product } from './products';
 
 /** Null means the base price. */
@@ -26,6 +26,7 @@ export const priceRoutes = {
     method: 'PUT',
     path: '/products/:id/prices',
     summary: "Set a product's tier prices. A tier left out pays the base price",
+    deed: phrase('Set tier prices', 'स्तर के दाम तय किए'),
     roles: who.admin,
     ownerOnly: true,
     input: tierPrices,

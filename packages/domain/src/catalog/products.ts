@@ -57,6 +57,7 @@ export const productRoutes = {
     method: 'POST',
     path: '/products',
     summary: 'Add a product',
+    deed: phrase('Added a product', 'उत्पाद जोड़ा'),
     roles: who.admin,
     ownerOnly: true,
     input: productFields,
@@ -66,6 +67,7 @@ export const productRoutes = {
     method: 'PATCH',
     path: '/products/:id',
     summary: 'Change a product',
+    deed: phrase('Changed a product', 'उत्पाद बदला'),
     roles: who.admin,
     ownerOnly: true,
     input: productFields.partial().extend({

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type { Topic } from './live';
+import type { Phrase } from './phrase';
 import type { Role } from './roles';
 
 export const API_PREFIX = '/api/v1';
@@ -12,6 +13,8 @@ export interface Route<
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: Path;
   summary: string;
+  /** A command as the audit log words it. */
+  deed?: Phrase;
   /** Who may call it. Which rows they then see is the handler's business. */
   roles: readonly Role[] | 'public';
   /** Refuses a partner's staff logins. */
@@ -52,6 +55,9 @@ export type Request<R extends Route> = WithParams<R, z.input<R['input']>>;
 /** The same once it is validated, as a handler gets it. */
 export type Input<R extends Route> = WithParams<R, z.output<R['input']>>;
 export type Output<R extends Route> = z.output<R['output']>;
+
+/** How the audit log and the logs name a route. */
+export const nameOf = ({ method, path }: Route): string => `${method} ${path}`;
 
 export const takesJsonBody = ({ method, upload }: Route): boolean => method !== 'GET' && method !== 'DELETE' && !upload;
 

@@ -62,6 +62,7 @@ export const deliveryRoutes = {
     method: 'POST',
     path: '/orders/:id/delivery-notes',
     summary: 'Send goods, which issues their invoice. Quantities count free pieces too',
+    deed: phrase('Dispatched goods', 'माल भेजा'),
     roles: who.sellers,
     input: z.object({ lines: field.productLines }),
     output: deliveryNote,
@@ -70,6 +71,7 @@ export const deliveryRoutes = {
     method: 'POST',
     path: '/delivery-notes/:id/grn',
     summary: 'Post what arrived. A shortage is credited at once',
+    deed: phrase('Received goods', 'माल प्राप्त किया'),
     roles: who.traders,
     input: z.object({
       lines: field.lines(

@@ -93,6 +93,7 @@ export const kycRoutes = {
     method: 'POST',
     path: '/me/kyc',
     summary: 'Send your KYC for review, or correct it until it is approved',
+    deed: phrase('Submitted KYC', 'KYC जमा किया'),
     roles: who.partners,
     ownerOnly: true,
     openBefore: 'kyc',

@@ -30,6 +30,7 @@ export const orderingRoutes = {
     method: 'POST',
     path: '/orders',
     summary: 'Place an order',
+    deed: phrase('Placed an order', 'ऑर्डर दिया'),
     roles: who.everyone,
     input: basket.extend({
       /** Lets the seller, and only the seller, enter an order that its credit rules would refuse. */

@@ -9,6 +9,7 @@ export const returnRoutes = {
     method: 'POST',
     path: '/invoices/:id/returns',
     summary: 'Take goods back against an invoice, which issues a credit note',
+    deed: phrase('Entered a return', 'वापसी दर्ज की'),
     roles: who.sellers,
     ownerOnly: true,
     input: z.object({

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { because, field, listQuery, noInput, pageOf, partnerTypes, route, who, WHOLE_BPS } from '../core';
+import { because, field, listQuery, noInput, pageOf, partnerTypes, phrase, route, who, WHOLE_BPS } from '../core';
 import { schemeTypes } from '../pricing';
 
 const MAX_PRODUCTS = 20_000;
@@ -70,6 +70,7 @@ export const schemeRoutes = {
     method: 'PATCH',
     path: '/schemes/:id',
     summary: 'Change a scheme. Orders already placed keep their terms',
+    deed: phrase('Changed a scheme', 'स्कीम बदली'),
     roles: who.admin,
     ownerOnly: true,
     input: schemeFields.omit({ budget: true }).partial(),
@@ -79,6 +80,7 @@ export const schemeRoutes = {
     method: 'POST',
     path: '/schemes',
     summary: 'Start a scheme',
+    deed: phrase('Started a scheme', 'स्कीम शुरू की'),
     roles: who.admin,
     ownerOnly: true,
     input: schemeInput,

@@ -64,6 +64,7 @@ export const stockRoutes = {
     method: 'PATCH',
     path: '/stock/:productId',
     summary: 'Set the level at which a product counts as low',
+    deed: phrase('Set a reorder level', 'रीऑर्डर स्तर तय किया'),
     roles: who.traders,
     ownerOnly: true,
     input: z.object({ ...owner, reorderLevel: field.pieces }),
@@ -82,6 +83,7 @@ export const stockRoutes = {
     method: 'POST',
     path: '/stock/adjustments',
     summary: 'Bring stock in, or correct it',
+    deed: phrase('Adjusted stock', 'स्टॉक समायोजित किया'),
     roles: who.traders,
     ownerOnly: true,
     input: z.object({

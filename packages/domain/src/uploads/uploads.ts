@@ -23,6 +23,7 @@ export const uploadRoutes = {
     method: 'POST',
     path: '/uploads',
     summary: `Store a PDF, JPG or PNG of up to 5 MB for a record to attach within a day. A partner may send ${UPLOADS_PER_DAY} a day`,
+    deed: phrase('Uploaded a file', 'फ़ाइल अपलोड की'),
     roles: who.traders,
     openBefore: 'kyc',
     input: z.object({ name: field.text(255).optional() }),

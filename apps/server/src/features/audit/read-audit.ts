@@ -1,15 +1,16 @@
-import { deedsMentioning, describeDeed, describeInput, type AuditEntry, type auditRoutes } from '@dms/domain/audit';
-import { addDays, phrase, startOfDate, type Input, type Language, type Page } from '@dms/domain/core';
-import { readerFor, type Call, type Caller, type Reader, type Services } from '../../platform/commands';
+import { describeInput, type AuditEntry, type auditRoutes } from '@dms/domain/audit';
+import { addDays, phrase, startOfDate, type Input, type Page } from '@dms/domain/core';
+import { type Reader } from '../../platform/commands';
 import { anyOf, matches, pageBy, pageFrom } from '../../platform/database';
 import { ownOrgOr } from '../access';
+import type { Deeds } from './deeds';
 
-type Query = Input<typeof auditRoutes.list>;
+export type Query = Input<typeof auditRoutes.list>;
 
 const MAX_SEARCH_WORDS = 8;
 const theServer = phrase('The server', 'सर्वर');
 
-function entriesMatching({ db }: Reader, { q = '', userId, recordId, from, to }: Query) {
+function entriesMatching(deeds: Deeds, { db }: Reader, { q = '', userId, recordId, from, to }: Query) {
   let entries = db
     .selectFrom('auditEntries')
     .leftJoin('users as actor', 'actor.id', 'auditEntries.userId')
@@ -20,7 +21,7 @@ function entriesMatching({ db }: Reader, { q = '', userId, recordId, from, to }:
   // Inputs are not searched: a match would tell the other party what they hold.
   const searched = ['label', 'action', 'actor.name', 'actorOrg.name', 'account.name'];
   for (const word of q.split(/\s+/).filter(Boolean).slice(0, MAX_SEARCH_WORDS))
-    entries = entries.where((eb) => eb.or([matches(word, searched), anyOf('action', deedsMentioning(word))]));
+    entries = entries.where((eb) => eb.or([matches(word, searched), anyOf('action', deeds.mentioning(word))]));
   if (userId) entries = entries.where('auditEntries.userId', '=', userId);
   if (recordId) entries = entries.where('recordId', '=', recordId);
   if (from) entries = entries.where('at', '>=', startOfDate(from));
@@ -29,8 +30,8 @@ function entriesMatching({ db }: Reader, { q = '', userId, recordId, from, to }:
 }
 
 /** An organisation's entries as seller and as buyer each come in order from an index, and are merged. */
-async function pageOfEntries(reader: Reader, query: Query) {
-  const entries = entriesMatching(reader, query);
+async function pageOfEntries(deeds: Deeds, reader: Reader, query: Query) {
+  const entries = entriesMatching(deeds, reader, query);
   if (reader.caller.role === 'admin' && !query.orgId) return pageBy(entries, query, ['auditEntries.id']);
   const orgId = ownOrgOr(reader.caller, query.orgId);
   const oneMore = { ...query, limit: query.limit + 1 };
@@ -42,30 +43,15 @@ async function pageOfEntries(reader: Reader, query: Query) {
   return pageFrom(merged, query.limit, ({ id }) => [id]);
 }
 
-export async function listAudit(reader: Reader, query: Query): Promise<Page<AuditEntry>> {
+export async function listAudit(deeds: Deeds, reader: Reader, query: Query): Promise<Page<AuditEntry>> {
   const { caller, language } = reader;
-  const page = await pageOfEntries(reader, query);
+  const page = await pageOfEntries(deeds, reader, query);
   const items = page.items.map(({ input, byOrgId, byName, accountName, label, ...entry }) => ({
     ...entry,
-    text: describeDeed(entry.action, language),
+    text: deeds.describe(entry.action, language),
     label: accountName ? `${accountName}, ${label}` : label,
     byName: byName ?? theServer[language],
     details: caller.role === 'admin' || byOrgId === caller.orgId ? describeInput(input, language) : [],
   }));
   return { ...page, items };
-}
-
-export const searchAudit = {
-  name: 'search the audit log',
-  run: (services: Services, { caller, language, query }: { caller: Caller; language: Language; query: Query }) =>
-    listAudit(readerFor(services, caller, language), query),
-};
-
-/** Every command writes here, so the log has few indexes. A search may read far back, and so runs in the background. */
-export function readAudit({ services, caller, language }: Call, query: Query) {
-  const { q, userId, recordId, from, to } = query;
-  const request = { caller, language, query };
-  return q || userId || recordId || from || to
-    ? services.inBackground(searchAudit, request)
-    : searchAudit.run(services, request);
 }

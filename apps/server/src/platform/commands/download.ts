@@ -3,7 +3,7 @@ import { mkdtemp, open, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import type { Input, Language, Output, Route } from '@dms/domain/core';
+import { nameOf, type Input, type Language, type Output, type Route } from '@dms/domain/core';
 import { readerFor, type Caller, type Reader, type Task } from './context';
 import type { Call, Endpoint } from './endpoint';
 
@@ -41,7 +41,7 @@ export function download<R extends Route>(
     path: string;
   }
   const task: Task<Order, Omit<Download, 'content'>> = {
-    name: `${route.method} ${route.path}`,
+    name: nameOf(route),
     run: (services, { caller, language, input, path }) =>
       services.database.snapshot(async (db) => {
         const { content, fileName, contentType } = await write(readerFor(services, caller, language, db), input);

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { Refusal, refuse, type Route } from '@dms/domain/core';
+import { nameOf, Refusal, refuse, type Route } from '@dms/domain/core';
 import { isUniqueViolation } from '../database';
 import { newId } from '../ids';
 import { transact, type Command } from './command';
@@ -38,7 +38,7 @@ export async function runRecorded(
   work: () => Promise<(tx: Command) => Promise<unknown>>,
 ): Promise<unknown> {
   const { services, caller, key } = call;
-  const action = `${route.method} ${route.path}`;
+  const action = nameOf(route);
   const storable = withoutSecrets(route, input);
   const fingerprint = () =>
     createHash('sha256')
