@@ -1,2 +1,4 @@
+export * from './batches';
 export * from './levels';
+export * from './refusals';
 export * from './stock';

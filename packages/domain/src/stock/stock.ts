@@ -1,16 +1,32 @@
 import * as z from 'zod';
 import { productLabel } from '../catalog';
-import { because, field, limits, listQuery, pageOf, phrase, refusals, route, who } from '../core';
+import { because, field, limits, listQuery, pageOf, phrase, route, who, type Phrase } from '../core';
+import { batchLabel, batchNumber, UNNAMED_BATCH } from './batches';
 import { stockLevels } from './levels';
-
-/** The batch of stock that has no batch number. */
-export const UNNAMED_BATCH = '';
 
 export const ledgerTypes = ['GRN', 'Dispatch', 'Adjust', 'Return'] as const;
 export type LedgerType = (typeof ledgerTypes)[number];
 
 export const adjustmentReasons = ['opening', 'production', 'count', 'damage', 'expiry', 'counterSale'] as const;
 export type AdjustmentReason = (typeof adjustmentReasons)[number];
+
+export const ledgerReasons = [...adjustmentReasons, 'recall', 'writeOff'] as const;
+export type LedgerReason = (typeof ledgerReasons)[number];
+
+export const ledgerWords: Record<LedgerType | LedgerReason, Phrase> = {
+  GRN: phrase('Goods received', 'माल मिला'),
+  Dispatch: phrase('Dispatched', 'भेजा गया'),
+  Adjust: phrase('Adjusted', 'सुधारा गया'),
+  Return: phrase('Returned', 'वापसी'),
+  opening: phrase('Opening stock', 'शुरुआती स्टॉक'),
+  production: phrase('Production', 'उत्पादन'),
+  count: phrase('Stock count', 'गिनती'),
+  damage: phrase('Damage', 'टूट-फूट'),
+  expiry: phrase('Expiry', 'एक्सपायरी'),
+  counterSale: phrase('Counter sale', 'काउंटर बिक्री'),
+  recall: phrase('Recalled', 'वापस मँगाया'),
+  writeOff: phrase('Written off', 'बट्टे खाते में'),
+};
 
 export const stockItem = productLabel.extend({
   onHand: z.int(),
@@ -19,8 +35,19 @@ export const stockItem = productLabel.extend({
   unsaleable: z.int(),
   reorderLevel: z.int(),
   level: z.enum(stockLevels),
+  tracksBatches: z.boolean(),
 });
 export type StockItem = z.infer<typeof stockItem>;
+
+export const stockBatch = productLabel.extend({
+  ...batchLabel.shape,
+  recalled: z.boolean(),
+  onHand: z.int(),
+  unsaleable: z.int(),
+});
+export type StockBatch = z.infer<typeof stockBatch>;
+
+export const batchViews = ['nearExpiry', 'unsaleable', 'countable'] as const;
 
 const signedPieces = z
   .int()
@@ -30,11 +57,16 @@ const signedPieces = z
 
 const owner = { orgId: field.id.optional() };
 
+const inBatch = { productId: field.id, batchNo: batchNumber.default(UNNAMED_BATCH) };
+const printedOnPack = { expiry: field.date.nullish(), mrp: field.positivePaise.nullish() };
+const posted = z.object({ id: z.string() });
+
 const ledgerEntry = z.object({
   id: z.string(),
+  batchNo: z.string(),
   qty: z.int(),
   type: z.enum(ledgerTypes),
-  reason: z.enum(adjustmentReasons).nullable(),
+  reason: z.enum(ledgerReasons).nullable(),
   unsaleableQty: z.int(),
   refId: z.string(),
   at: z.string(),
@@ -89,15 +121,51 @@ export const stockRoutes = {
     input: z.object({
       orgId: field.id,
       reason: z.enum(adjustmentReasons),
-      lines: field.lines(z.object({ productId: field.id, qty: signedPieces })),
+      lines: field.lines(
+        z.object({ productId: field.id, qty: signedPieces, batchNo: batchNumber.optional(), ...printedOnPack }),
+      ),
     }),
-    output: z.object({ id: z.string() }),
+    output: posted,
+  }),
+  batches: route({
+    method: 'GET',
+    path: '/stock/batches',
+    summary: 'Stock by batch: all that is held, what is near its expiry, what is unsaleable, or a sheet to count',
+    roles: who.traders,
+    input: listQuery({ ...owner, productId: field.id.optional(), view: z.enum(batchViews).optional() }),
+    output: pageOf(stockBatch),
+    topics: ['stock'],
+  }),
+  count: route({
+    method: 'POST',
+    path: '/stock/counts',
+    summary: 'Post the differences of a stock count. It is refused if the books no longer show what was `expected`',
+    deed: phrase('Posted a stock count', 'स्टॉक की गिनती दर्ज की'),
+    roles: who.traders,
+    ownerOnly: true,
+    input: z.object({
+      ...owner,
+      lines: field.lines(z.object({ ...inBatch, expected: z.int().nonnegative(), counted: z.int().min(0).max(1e9) })),
+    }),
+    output: posted.extend({ differences: z.int() }),
+  }),
+  writeOff: route({
+    method: 'POST',
+    path: '/stock/write-offs',
+    summary: 'Take unsaleable stock off the books',
+    deed: phrase('Wrote off stock', 'स्टॉक बट्टे खाते में डाला'),
+    roles: who.traders,
+    ownerOnly: true,
+    input: z.object({ ...owner, lines: field.lines(z.object({ ...inBatch, qty: field.pieces.positive() })) }),
+    output: posted,
+  }),
+  correctBatch: route({
+    method: 'PATCH',
+    path: '/products/:productId/batch',
+    summary: "Correct a batch's expiry or MRP, at every tier",
+    deed: phrase('Corrected a batch', 'बैच सुधारा'),
+    roles: who.admin,
+    input: z.object({ batchNo: batchNumber.min(1), ...printedOnPack }),
+    output: batchLabel,
   }),
 };
-
-export const stockRefusals = refusals(409, {
-  notEnoughStock: (name: string, available: number) =>
-    phrase(`Only ${available} of ${name} available`, `${name} के केवल ${available} नग उपलब्ध हैं`),
-  belowZero: (name: string, onHand: number) =>
-    phrase(`Only ${onHand} of ${name} on hand`, `${name} के केवल ${onHand} नग स्टॉक में हैं`),
-});

@@ -1,4 +1,4 @@
-import { stockRoutes, type StockItem } from '@dms/domain/stock';
+import { ledgerWords, stockRoutes, type StockItem } from '@dms/domain/stock';
 import { useState } from 'react';
 import { navigate, useCommonText, useFormat, useMe, usePages, useParams, useRead } from '../../platform';
 import {
@@ -71,7 +71,7 @@ export default function StockItemScreen() {
               </Stack>
             }
             columns={[
-              { title: t('movement'), cell: (entry) => t(entry.reason ?? entry.type) },
+              { title: t('movement'), cell: (entry) => f.phrase(ledgerWords[entry.reason ?? entry.type]) },
               { title: common('date'), cell: (entry) => f.instant(entry.at) },
               { title: t('by'), cell: (entry) => entry.byName ?? '' },
               {

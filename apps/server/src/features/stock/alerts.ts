@@ -1,4 +1,4 @@
-import { phrase } from '@dms/domain/core';
+import { formatDate, phrase } from '@dms/domain/core';
 import { availableOf } from '@dms/domain/stock';
 import type { Command } from '../../platform/commands';
 import type { Row } from '../../platform/database';
@@ -29,3 +29,46 @@ export async function alertOn(tx: Command, orgId: string, worsened: Row<'stockIt
   );
   await notify(tx, orgId, ...worsened.map((item) => noticeOf(item, productOf(item.productId).name)));
 }
+
+interface DatedBatch {
+  productId: string;
+  batchNo: string;
+  onHand: number;
+}
+
+async function alertOnBatches<Batch extends DatedBatch>(
+  tx: Command,
+  orgId: string,
+  batches: Batch[],
+  wordsFor: (batch: Batch, name: string) => Pick<Notice, 'title' | 'body'>,
+): Promise<void> {
+  if (batches.length === 0) return;
+  const productOf = await findProducts(
+    tx.db,
+    batches.map(({ productId }) => productId),
+  );
+  const notices = batches.map((batch): Notice => ({
+    kind: 'stock',
+    refId: batch.productId,
+    ...wordsFor(batch, productOf(batch.productId).name),
+  }));
+  await notify(tx, orgId, ...notices);
+}
+
+export const alertOnExpired = (tx: Command, orgId: string, batches: DatedBatch[]) =>
+  alertOnBatches(tx, orgId, batches, ({ batchNo, onHand }, name) => ({
+    title: phrase('Stock has expired', 'स्टॉक एक्सपायर हो गया'),
+    body: phrase(
+      `${onHand} of ${name}, batch ${batchNo}, expired and cannot be sold`,
+      `${name}, बैच ${batchNo} के ${onHand} नग एक्सपायर हो गए और बेचे नहीं जा सकते`,
+    ),
+  }));
+
+export const alertOnNearExpiry = (tx: Command, orgId: string, batches: (DatedBatch & { expiry: string })[]) =>
+  alertOnBatches(tx, orgId, batches, ({ batchNo, onHand, expiry }, name) => ({
+    title: phrase('Stock near expiry', 'एक्सपायरी नज़दीक है'),
+    body: phrase(
+      `${onHand} of ${name}, batch ${batchNo}, expire on ${formatDate(expiry)}`,
+      `${name}, बैच ${batchNo} के ${onHand} नग ${formatDate(expiry, 'hi')} को एक्सपायर होंगे`,
+    ),
+  }));

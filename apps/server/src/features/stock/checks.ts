@@ -28,6 +28,24 @@ export const stockChecks = [
     `select ${item}, pieces as amount from reservations`,
   ),
   never(
+    'Every named batch in stock is on record',
+    `select ${batch} from "stockBatches" left join batches using ("productId", "batchNo")
+     where "batchNo" != '' and batches."productId" is null`,
+  ),
+  never(
+    'No recalled batch is on hand',
+    `select ${batch} from "stockBatches" join batches using ("productId", "batchNo")
+     where "recalledAt" is not null and "onHand" > 0`,
+  ),
+  never(
+    'Each stock item knows the earliest expiry that it has on hand',
+    `select ${item} from "stockItems" left join (
+       select ${item}, min(expiry) as earliest from "stockBatches" join batches using ("productId", "batchNo")
+       where "onHand" > 0 group by ${item}
+     ) dated using (${item})
+     where coalesce("nextExpiry", '') != coalesce(earliest, '')`,
+  ),
+  never(
     'Reserved lies between 0 and on hand',
     `select ${item} from "stockItems" where reserved not between 0 and "onHand"`,
   ),
