@@ -1,12 +1,16 @@
 import * as z from 'zod';
 import { field, listQuery, pageOf, route, who } from '../core';
 import { offer } from '../pricing';
-import { productLabel } from './products';
+import { productFilters, productLabel } from './products';
 
 export const catalogItem = productLabel.extend({
   price: z.int(),
   taxRateBps: z.int(),
   mrp: z.int().nullable(),
+  brand: z.string().nullable(),
+  category: z.string().nullable(),
+  barcode: z.string().nullable(),
+  pictureId: z.string().nullable(),
   /** At the buyer's seller. */
   available: z.int(),
   offers: z.array(offer),
@@ -17,9 +21,15 @@ export const catalogRoutes = {
   list: route({
     method: 'GET',
     path: '/catalog',
-    summary: "What a buyer can order, at its own price and with its seller's stock",
+    summary:
+      "What a buyer can order, at its own price and with its seller's stock. `q` forgives a typo and takes a barcode",
     roles: who.everyone,
-    input: listQuery({ buyerOrgId: field.id.optional() }),
+    input: listQuery({
+      buyerOrgId: field.id.optional(),
+      ...productFilters,
+      inStock: field.flag.optional(),
+      onScheme: field.flag.optional(),
+    }),
     output: pageOf(catalogItem),
     topics: ['products', 'schemes', 'availability'],
   }),

@@ -1,5 +1,15 @@
 import * as z from 'zod';
-import { because, field, listQuery, pageOf, phrase, refusals, route, who } from '../core';
+import { because, field, formatAmount, listQuery, noInput, pageOf, phrase, refusals, route, who } from '../core';
+
+/** Null means the base price. */
+export const tierPrices = z.object({
+  superStockist: field.paise.nullish(),
+  distributor: field.paise.nullish(),
+  retailer: field.paise.nullish(),
+});
+export type TierPrices = z.infer<typeof tierPrices>;
+
+export const productFilters = { brand: field.text(60).optional(), category: field.text(60).optional() };
 
 export const productFields = z.object({
   sku: field.text(40),
@@ -21,8 +31,12 @@ export const productFields = z.object({
   brand: field.text(60).nullish(),
   category: field.text(60).nullish(),
   barcode: field.text(40).nullish(),
+  /** An upload's id. */
+  pictureId: field.id.nullish(),
   tracksBatches: z.boolean().optional(),
   active: z.boolean().optional(),
+  /** Replaces them all. */
+  tierPrices: tierPrices.optional(),
 });
 
 /** SKUs are unique whatever their case. */
@@ -47,6 +61,7 @@ export const product = productLabel.omit({ productId: true }).extend({
   brand: z.string().nullable(),
   category: z.string().nullable(),
   barcode: z.string().nullable(),
+  pictureId: z.string().nullable(),
   tracksBatches: z.boolean(),
   active: z.boolean(),
 });
@@ -81,12 +96,29 @@ export const productRoutes = {
     path: '/products',
     summary: 'Products, by name',
     roles: who.traders,
-    input: listQuery({}),
+    input: listQuery({ ...productFilters, active: field.flag.optional() }),
     output: pageOf(product),
+    topics: ['products'],
+  }),
+  groups: route({
+    method: 'GET',
+    path: '/product-groups',
+    summary: 'The brands and categories in use',
+    roles: who.traders,
+    input: noInput,
+    output: z.object({ brands: z.array(z.string()), categories: z.array(z.string()) }),
     topics: ['products'],
   }),
 };
 
 export const productRefusals = refusals(409, {
   skuTaken: (sku: string) => phrase(`Another product has the SKU ${sku}`, `SKU ${sku} किसी और उत्पाद का है`),
+  barcodeTaken: (name: string) => phrase(`${name} has this barcode`, `यह बारकोड ${name} का है`),
+  aboveMrp: (mrp: number) =>
+    phrase(`With GST this is above the MRP of ${formatAmount(mrp)}`, `GST के साथ यह MRP ${formatAmount(mrp)} से ज़्यादा है`),
+  ownPriceAboveMrp: (buyer: string) =>
+    phrase(
+      `The own price of ${buyer} would be above the MRP. Lower it first`,
+      `${buyer} का अपना दाम MRP से ज़्यादा हो जाएगा। पहले उसे घटाएँ`,
+    ),
 });

@@ -35,6 +35,10 @@ export const orderingRoutes = {
     input: basket.extend({
       /** Lets the seller, and only the seller, enter an order that its credit rules would refuse. */
       overrideReason: field.reason.optional(),
+      /** How a seller took the order. By phone unless given. */
+      takenAt: z.enum(['phone', 'counter']).optional(),
+      /** The day on which a rep wrote it, if it was sent later. */
+      writtenOn: field.date.optional(),
     }),
     output: order,
   }),

@@ -1,10 +1,22 @@
 import * as z from 'zod';
 import { productLabel } from '../catalog';
-import { field, listQuery, noInput, pageOf, phrase, refusals, route, who } from '../core';
+import { field, listQuery, noInput, pageOf, phrase, refusals, route, who, type Phrase } from '../core';
+import { offer } from '../pricing';
 import { orderStatuses } from './status';
 
 export const orderKinds = ['primary', 'secondary'] as const;
 export type OrderKind = (typeof orderKinds)[number];
+
+/** Who entered an order: the buyer itself, its rep, or its seller from a call or at the counter. */
+export const orderChannels = ['app', 'rep', 'phone', 'counter'] as const;
+export type OrderChannel = (typeof orderChannels)[number];
+
+export const orderChannelNames: Record<OrderChannel, Phrase> = {
+  app: phrase('By the buyer', 'ख़रीदार ने ख़ुद'),
+  rep: phrase('By the rep', 'प्रतिनिधि ने'),
+  phone: phrase('Phone order', 'फ़ोन ऑर्डर'),
+  counter: phrase('Counter order', 'काउंटर ऑर्डर'),
+};
 
 export const totals = z.object({ subtotal: z.int(), tax: z.int(), total: z.int() });
 
@@ -25,6 +37,7 @@ const orderHead = totals.extend({
   buyerOrgId: z.string(),
   sellerOrgId: z.string(),
   placedByUserId: z.string(),
+  channel: z.enum(orderChannels),
   createdAt: z.string(),
 });
 
@@ -34,9 +47,21 @@ export type Order = z.infer<typeof order>;
 const namedHead = orderHead.extend({ buyerName: z.string(), sellerName: z.string(), shortOfStock: z.boolean() });
 
 export const orderSummary = namedHead.extend(order.shape);
+export type OrderSummary = z.infer<typeof orderSummary>;
 
 export const orderDetail = namedHead.extend({
-  lines: z.array(pricedLine.extend(productLabel.shape).extend({ sentPieces: z.int(), taxRateBps: z.int() })),
+  lines: z.array(
+    pricedLine.extend(productLabel.shape).extend({
+      sentPieces: z.int(),
+      taxRateBps: z.int(),
+      /** What the buyer asked for, where the seller lowered it. */
+      askedQty: z.int().nullable(),
+      schemeId: z.string().nullable(),
+      /** As they stood when it was placed. */
+      offers: z.array(offer),
+    }),
+  ),
+  interState: z.boolean(),
   timeline: z.array(
     z.object({
       status: z.enum(orderStatuses),
@@ -61,6 +86,10 @@ export const orderRoutes = {
       direction: z.enum(['incoming', 'outgoing']).optional(),
       status: z.enum(orderStatuses).optional(),
       buyerOrgId: field.id.optional(),
+      /** Only those with something left to approve or send. */
+      open: field.flag.optional(),
+      /** False leaves each order's `lines` empty. */
+      withLines: field.flag.default(true),
     }),
     output: pageOf(orderSummary),
     topics: ['orders'],
@@ -77,10 +106,10 @@ export const orderRoutes = {
   approve: route({
     method: 'POST',
     path: '/orders/:id/approve',
-    summary: 'Approve an order, which reserves its stock',
+    summary: 'Approve an order, which reserves its stock. `lines` lowers quantities first, and 0 drops a line',
     deed: phrase('Approved an order', 'ऑर्डर स्वीकृत किया'),
     roles: who.sellers,
-    input: noInput,
+    input: z.object({ lines: field.lines(z.object({ productId: field.id, qty: field.pieces })).optional() }),
     output: order,
   }),
   reject: route({
@@ -114,5 +143,7 @@ export const orderRoutes = {
 
 export const orderRefusals = refusals(409, {
   notOnOrder: () => phrase('This product is not on the order', 'यह उत्पाद ऑर्डर में नहीं है'),
+  moreThanAsked: (asked: number) => phrase(`Only ${asked} were ordered`, `केवल ${asked} का ऑर्डर है`),
+  nothingLeft: () => phrase('Keep at least one line, or reject the order', 'कम से कम एक पंक्ति रखें, या ऑर्डर अस्वीकार करें'),
   moreThanOrdered: (left: number) => phrase(`Only ${left} left to send`, `भेजने को केवल ${left} बाक़ी हैं`),
 });

@@ -28,6 +28,9 @@ function benefitOf({ id, type }: Offer, { minQty, value, freeQty }: Slab, qty: n
   }
 }
 
+const worthOf = (benefit: Benefit | undefined, price: number) =>
+  benefit ? benefit.discount + benefit.freeQty * price : 0;
+
 /** What a line earns under the best of its offers, which come oldest first so that the older wins a tie. */
 export function bestBenefit(
   offers: readonly Offer[],
@@ -40,9 +43,36 @@ export function bestBenefit(
   for (const candidate of offers) {
     for (const reached of candidate.slabs.filter(({ minQty }) => qty >= minQty)) {
       const benefit = benefitOf(candidate, reached, qty, price);
-      const worth = benefit.discount + benefit.freeQty * price;
+      const worth = worthOf(benefit, price);
       if (worth > bestWorth && isFunded(benefit)) [best, bestWorth] = [benefit, worth];
     }
   }
   return best;
+}
+
+export interface NextStep {
+  /** Pieces to add. */
+  more: number;
+  /** What they would earn beyond what the line has now. */
+  freeQty: number;
+  discount: number;
+}
+
+/** The nearest larger quantity that a scheme rewards, once the line is at least half way to it. */
+export function nextStepOf(offers: readonly Offer[], qty: number, price: number): NextStep | undefined {
+  const now = bestBenefit(offers, qty, price);
+  const steps = offers.flatMap((candidate) =>
+    candidate.slabs.flatMap((slab) => {
+      const repeats = candidate.type === 'buyXgetY' ? Math.floor(qty / slab.minQty) : 0;
+      const target = (repeats + 1) * slab.minQty;
+      if (target <= qty || target > 2 * qty) return [];
+      const then = benefitOf(candidate, slab, target, price);
+      const without = offers.map((other) => ({ ...other, slabs: other.slabs.filter((rival) => rival !== slab) }));
+      const rival = Math.max(worthOf(now, price), worthOf(bestBenefit(without, target, price), price));
+      if (worthOf(then, price) <= rival) return [];
+      const gain = (part: 'freeQty' | 'discount') => Math.max(0, then[part] - (now?.[part] ?? 0));
+      return [{ more: target - qty, freeQty: gain('freeQty'), discount: gain('discount') }];
+    }),
+  );
+  return steps.sort((a, b) => a.more - b.more)[0];
 }

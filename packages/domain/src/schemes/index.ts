@@ -1,1 +1,2 @@
 export * from './schemes';
+export * from './terms';

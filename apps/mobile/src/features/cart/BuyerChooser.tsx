@@ -25,6 +25,12 @@ export function useOrderAgain() {
   };
 }
 
+/** Opens a buyer's cart with these lines added to it. */
+export function fillCart(buyer: { id: string; name: string }, lines: readonly CartLine[]): void {
+  putInCart(buyer.id, lines);
+  navigate('Cart', { buyerOrgId: buyer.id });
+}
+
 /** Lets a rep or a seller order on a buyer's behalf. */
 export function BuyerChooser() {
   const t = useText();

@@ -2,7 +2,7 @@ import { who } from '@dms/domain/core';
 import { mdiCartOutline } from '@mdi/js';
 import { defineFeature } from '../../platform';
 
-export { BuyerChooser, useBuyerId, useOrderAgain } from './BuyerChooser';
+export { BuyerChooser, fillCart, useBuyerId, useOrderAgain } from './BuyerChooser';
 export { putInCart, useCartLines } from './drafts';
 
 declare global {

@@ -1,21 +1,30 @@
-import { catalogRoutes, priceRoutes, productRoutes } from '@dms/domain/catalog';
+import { copyRoutes, priceRoutes, productRoutes } from '@dms/domain/catalog';
 import { command, query, type Feature } from '../../platform/commands';
-import { getPricedProduct, setTierPrices } from './prices';
-import { createProduct, listProducts, updateProduct } from './products';
-import { listCatalog } from './sellables';
-import { productsExport } from './products-export';
+import { catalogEndpoint, catalogExport } from './list-catalog';
+import { getCounter, listCounters, rangeChanges, stockChanges } from './offline-copy';
+import { listOwnPrices, ownPricesExport, setOwnPrice } from './own-prices';
+import { getPricedProduct, listGroups, listProducts } from './products';
+import { createProduct, setTierPrices, updateProduct } from './save-product';
 
-export { findProducts, type ProductRow } from './products';
-export { findSellables, priceFor, type Sellable } from './sellables';
+export { findProducts, listProducts, type ProductRow } from './products';
+export { nextRevision } from './range';
+export { availablePieces, findSellables, priceFor, type Sellable } from './sellables';
 
 export const catalog: Feature = {
-  listExports: [productsExport],
+  listExports: [catalogExport, ownPricesExport],
   endpoints: [
+    query(productRoutes.list, listProducts),
+    query(productRoutes.groups, listGroups),
     query(priceRoutes.get, getPricedProduct),
-    command(priceRoutes.setTiers, setTierPrices),
     command(productRoutes.create, createProduct),
     command(productRoutes.update, updateProduct),
-    query(productRoutes.list, listProducts),
-    query(catalogRoutes.list, listCatalog),
+    command(priceRoutes.setTiers, setTierPrices),
+    query(priceRoutes.listOwn, listOwnPrices),
+    command(priceRoutes.setOwn, setOwnPrice),
+    catalogEndpoint,
+    query(copyRoutes.range, rangeChanges),
+    query(copyRoutes.stock, stockChanges),
+    query(copyRoutes.counter, getCounter),
+    query(copyRoutes.counters, listCounters),
   ],
 };

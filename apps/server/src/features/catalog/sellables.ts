@@ -1,11 +1,9 @@
-import type { CatalogItem, catalogRoutes } from '@dms/domain/catalog';
-import type { Input } from '@dms/domain/core';
-import { taxRateOn } from '@dms/domain/pricing';
-import { sql, type InferResult } from 'kysely';
+import { taxRateOn, type LineToPrice } from '@dms/domain/pricing';
+import { sql } from 'kysely';
 import type { Reader } from '../../platform/commands';
-import { anyOf, matches, pageBy, prepared, type Db } from '../../platform/database';
-import { findBuyer, type Parties } from '../access';
-import { liveOffers, type LiveOffers } from '../schemes';
+import { anyOf, prepared } from '../../platform/database';
+import type { Parties, Trade } from '../access';
+import type { LiveOffers } from '../schemes';
 
 /** A buyer's own price, else its tier's, else the base price. */
 export const priceFor = (orgId: string, tier: string) => {
@@ -14,66 +12,27 @@ export const priceFor = (orgId: string, tier: string) => {
   return sql<number>`coalesce(${listedFor(orgId)}, ${listedFor(tier)}, products."basePrice")`;
 };
 
-interface Counter {
-  sellerOrgId: string;
-  sellerType: string;
-  buyerOrgId: string;
-  buyerType: string;
-}
+/** Of a row of `stockItems`, which may be missing. */
+export const availablePieces = sql<number>`coalesce("onHand" - reserved, 0)`;
 
-const counterOf = ({ seller, buyer }: Parties): Counter => ({
-  sellerOrgId: seller.id,
-  sellerType: seller.type,
-  buyerOrgId: buyer.id,
-  buyerType: buyer.type,
-});
-
-const productsAt = (db: Db, { sellerOrgId, buyerOrgId, buyerType }: Counter) =>
+const productsToSell = prepared((db, values: Trade & { sellerType: string; buyerType: string; ids: string[] }) =>
   db
     .selectFrom('products')
-    .leftJoin('stockItems', (join) => join.onRef('productId', '=', 'products.id').on('orgId', '=', sellerOrgId))
-    .select(['id', 'sku', 'name', 'unit', 'caseSize', 'mrp', 'taxRateBps', 'taxChanges'])
+    .leftJoin('stockItems', (join) => join.onRef('productId', '=', 'products.id').on('orgId', '=', values.sellerOrgId))
+    .select(['id', 'name', 'active', 'taxRateBps', 'taxChanges'])
     .select([
-      priceFor(buyerOrgId, buyerType).as('price'),
-      sql<number>`coalesce("onHand" - reserved, 0)`.as('available'),
-    ]);
-
-type ProductAtCounter = InferResult<ReturnType<typeof productsAt>>[number];
-
-function toItem(row: ProductAtCounter, today: string, offers: LiveOffers): CatalogItem {
-  const { id, sku, name, unit, caseSize, mrp, price, available } = row;
-  return {
-    productId: id,
-    sku,
-    name,
-    unit,
-    caseSize,
-    mrp,
-    price,
-    available,
-    taxRateBps: taxRateOn(today, row),
-    offers: offers.on(id),
-  };
-}
-
-export async function listCatalog(reader: Reader, input: Input<typeof catalogRoutes.list>) {
-  const parties = await findBuyer(reader, input.buyerOrgId);
-  const offers = await liveOffers(reader, parties.buyer);
-  const onSale = productsAt(reader.db, counterOf(parties))
-    .where('active', '=', true)
-    .where(matches(input.q, ['name', 'sku']));
-  const page = await pageBy(onSale, input, ['name', 'id'], 'asc');
-  return { ...page, items: page.items.map((row) => toItem(row, reader.today, offers)) };
-}
-
-const productsToSell = prepared((db, values: Counter & { ids: string[] }) =>
-  productsAt(db, values)
-    .select(['active', priceFor(values.sellerOrgId, values.sellerType).as('sellerPrice')])
+      availablePieces.as('available'),
+      priceFor(values.buyerOrgId, values.buyerType).as('price'),
+      priceFor(values.sellerOrgId, values.sellerType).as('sellerPrice'),
+    ])
     .where(anyOf('products.id', values.ids)),
 );
 
-export interface Sellable extends CatalogItem {
+export interface Sellable extends Omit<LineToPrice, 'qty'> {
+  productId: string;
+  name: string;
   active: boolean;
+  available: number;
   /** The seller's own buying price; for the company, the price that it forgoes. Never shown to the buyer. */
   freePieceCost: number;
 }
@@ -81,19 +40,30 @@ export interface Sellable extends CatalogItem {
 /** What pricing needs to know of some products, between one seller and buyer. */
 export async function findSellables(
   { db, today }: Reader,
-  parties: Parties,
+  { seller, buyer, sellerOrgId, buyerOrgId }: Parties,
   ids: string[],
   offers: LiveOffers,
 ): Promise<Map<string, Sellable>> {
-  const rows = await productsToSell(db, { ...counterOf(parties), ids });
-  const isCompany = parties.seller.type === 'company';
+  const rows = await productsToSell(db, {
+    sellerOrgId,
+    buyerOrgId,
+    sellerType: seller.type,
+    buyerType: buyer.type,
+    ids,
+  });
   return new Map(
     rows.map((row) => [
       row.id,
-      Object.assign(toItem(row, today, offers), {
+      {
+        productId: row.id,
+        name: row.name,
         active: row.active,
-        freePieceCost: isCompany ? row.price : row.sellerPrice,
-      }),
+        available: row.available,
+        price: row.price,
+        taxRateBps: taxRateOn(today, row),
+        offers: offers.on(row.id),
+        freePieceCost: seller.type === 'company' ? row.price : row.sellerPrice,
+      },
     ]),
   );
 }

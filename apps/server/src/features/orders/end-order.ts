@@ -11,14 +11,30 @@ interface Ending {
   reason: string;
 }
 
+async function freeBudgets(tx: Command, order: LockedOrder): Promise<void> {
+  const holders = order.lines
+    .filter(({ budgetHeld }) => budgetHeld > 0)
+    .map((line) => ({ line, freed: unsentPart(order, line).schemeCost }));
+  await drawOnBudgets(
+    tx,
+    holders.map(({ line, freed }) => ({ schemeId: line.schemeId, budgetHeld: -freed })),
+  );
+  await tx.db.updateRows(
+    'orderLines',
+    ['orderId', 'productId'],
+    holders.map(({ line, freed }) => ({
+      orderId: order.id,
+      productId: line.productId,
+      budgetHeld: line.budgetHeld - freed,
+    })),
+  );
+}
+
 /** Frees the stock, credit and scheme budget of all that has not been sent. */
 async function endOrder(tx: Command, order: LockedOrder, move: OrderMove, reason: string): Promise<LockedOrder> {
   const ended = await moveOrder(tx, order, move, reason);
   await releaseStock(tx, order);
-  await drawOnBudgets(
-    tx,
-    order.lines.map((line) => ({ schemeId: line.schemeId, cost: -unsentPart(order, line).schemeCost })),
-  );
+  await freeBudgets(tx, order);
   return ended;
 }
 

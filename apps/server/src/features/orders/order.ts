@@ -1,4 +1,4 @@
-import { found } from '@dms/domain/core';
+import { found, sumBy } from '@dms/domain/core';
 import { nextStatus, openStatuses, type OrderMove } from '@dms/domain/orders';
 import { amountOf, billFor, piecesOf } from '@dms/domain/pricing';
 import type { Command } from '../../platform/commands';
@@ -60,7 +60,7 @@ export async function recordMove(
 export async function saveOrder(tx: Command, order: LockedOrder): Promise<LockedOrder> {
   const { id, status, notesInTransit } = order;
   const isOpen = openStatuses.includes(status);
-  const openValue = isOpen ? order.lines.reduce((sum, line) => sum + amountOf(unsentPart(order, line)), 0) : 0;
+  const openValue = isOpen ? sumBy(order.lines, (line) => amountOf(unsentPart(order, line))) : 0;
   const shortOfStock = isOpen && order.shortOfStock;
   await tx.db.updateRows('orders', ['id'], [{ id, status, openValue, notesInTransit, shortOfStock }]);
   await changeOpenOrders(tx, order, openValue - order.openValue);

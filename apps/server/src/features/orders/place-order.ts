@@ -1,16 +1,20 @@
 import type { Input } from '@dms/domain/core';
-import { orderingRefusals, type Order, type orderingRoutes } from '@dms/domain/orders';
-import { schemeCostOf } from '@dms/domain/pricing';
-import { TradeEvent, type Command } from '../../platform/commands';
+import { orderingRefusals, type Order, type OrderChannel, type orderingRoutes } from '@dms/domain/orders';
+import { TradeEvent, type Caller, type Command } from '../../platform/commands';
 import type { Row } from '../../platform/database';
 import { newId } from '../../platform/ids';
 import { actsAs, allowOnly, findBuyer, isInterState, ordersFor, type Parties } from '../access';
 import { changeOpenOrders, checkCredit } from '../receivables';
-import { drawOnBudgets, lockBudgets } from '../schemes';
+import { budgetTakenBy, drawOnBudgets, lockBudgets } from '../schemes';
 import { recordMove, type LockedOrder } from './order';
 import { priceBasket } from './quote-order';
 
-export const orderPlaced = new TradeEvent<LockedOrder>();
+export const orderPlaced = new TradeEvent<{ order: LockedOrder; writtenOn?: string }>();
+
+function channelOf(caller: Caller, { buyerOrgId }: Parties, takenAt: OrderChannel = 'phone'): OrderChannel {
+  if (caller.role === 'salesRep') return 'rep';
+  return actsAs(caller, buyerOrgId) ? 'app' : takenAt;
+}
 
 async function requireCredit(tx: Command, parties: Parties, total: number, overrideReason?: string): Promise<void> {
   if (overrideReason) return allowOnly(actsAs(tx.caller, parties.sellerOrgId) && !tx.caller.staff);
@@ -48,6 +52,7 @@ export async function placeOrder(tx: Command, input: Input<typeof orderingRoutes
     buyerOrgId,
     sellerOrgId: parties.sellerOrgId,
     placedByUserId: tx.caller.userId,
+    channel: channelOf(tx.caller, parties, input.takenAt),
     interState: isInterState(parties),
     subtotal,
     tax,
@@ -68,21 +73,19 @@ export async function placeOrder(tx: Command, input: Input<typeof orderingRoutes
     taxRateBps: line.taxRateBps,
     tax: line.tax,
     schemeId: line.schemeId,
-    offers: line.offers.length > 0 ? line.offers : null,
+    offers: line.offers.length > 0 ? [...line.offers] : null,
     freePieceCost: line.freePieceCost,
+    budgetHeld: budgetTakenBy(line, budgets),
+    askedQty: null,
     sentPieces: 0,
   }));
   tx.append('orders', [head]);
   tx.append('orderLines', lines);
   await changeOpenOrders(tx, parties, total);
-  const budgeted = lines.filter(({ schemeId }) => schemeId && budgets.has(schemeId));
-  await drawOnBudgets(
-    tx,
-    budgeted.map((line) => ({ schemeId: line.schemeId, cost: schemeCostOf(line, line.freePieceCost) })),
-  );
+  await drawOnBudgets(tx, lines);
 
   const order = { ...head, lines, parties };
   await recordMove(tx, order, overrideReason);
-  await orderPlaced.emit(tx, order);
+  await orderPlaced.emit(tx, { order, writtenOn: input.writtenOn });
   return order;
 }

@@ -1,7 +1,9 @@
 import { found, type Input } from '@dms/domain/core';
-import type { OrderDetail, orderRoutes } from '@dms/domain/orders';
+import { openStatuses, type Order, type OrderDetail, type orderRoutes } from '@dms/domain/orders';
+import { expressionBuilder, sql } from 'kysely';
 import type { Reader } from '../../platform/commands';
-import { anyOf, matches, pageBy } from '../../platform/database';
+import { anyOf, matches, pageBy, type Db } from '../../platform/database';
+import type { Tables } from '../../schema';
 import { visibleTrade } from '../access';
 
 const visibleOrders = ({ db, caller }: Reader) =>
@@ -13,31 +15,50 @@ const visibleOrders = ({ db, caller }: Reader) =>
     .select(['buyer.name as buyerName', 'seller.name as sellerName'])
     .where(visibleTrade(caller, 'orders'));
 
+/** An order's number, with or without its letters, or the name of either party. */
+function matchesSearch({ db, caller }: Reader, q: string) {
+  const eb = expressionBuilder<Tables, 'orders'>();
+  const serial = /^(?:ord-?\s*)?(\d+)$/i.exec(q)?.[1];
+  if (serial) return eb('orders.number', '=', `ORD-${serial}`);
+  // The admin's orders are too many to read through, so its search starts from the partners.
+  if (caller.role !== 'admin') return eb.or([matches(q, ['buyer.name']), matches(q, ['seller.name'])]);
+  const named = db
+    .selectFrom('orgs')
+    .select('orgs.id')
+    .where(matches(q, ['orgs.name']));
+  return eb.or([eb('buyerOrgId', 'in', named), eb('sellerOrgId', 'in', named)]);
+}
+
+async function linesByOrder(db: Db, orderIds: string[]): Promise<Map<string, Order['lines']>> {
+  const grouped = new Map(orderIds.map((id): [string, Order['lines']] => [id, []]));
+  const lines = await db
+    .selectFrom('orderLines')
+    .select(['orderId', 'productId', 'qty', 'freeQty', 'price', 'discount', 'tax'])
+    .where(anyOf('orderId', orderIds))
+    .orderBy('position')
+    .execute();
+  for (const line of lines) grouped.get(line.orderId)?.push(line);
+  return grouped;
+}
+
 export async function listOrders(reader: Reader, input: Input<typeof orderRoutes.list>) {
-  const { kind, direction, status, buyerOrgId, q } = input;
-  let orders = visibleOrders(reader).where(matches(q, ['number', 'buyer.name']));
-  if (kind) orders = orders.where('kind', '=', kind);
+  const { kind, direction, status, open, buyerOrgId, q } = input;
+  let orders = visibleOrders(reader);
+  if (q) orders = orders.where(matchesSearch(reader, q));
+  if (kind) orders = orders.where('kind', '=', sql.lit(kind));
   if (status) orders = orders.where('status', '=', status);
+  if (open) orders = orders.where('status', 'in', openStatuses);
   if (buyerOrgId) orders = orders.where('buyerOrgId', '=', buyerOrgId);
   if (direction)
     orders = orders.where(direction === 'incoming' ? 'sellerOrgId' : 'buyerOrgId', '=', reader.caller.orgId);
   const page = await pageBy(orders, input, ['orders.id']);
-
-  const lines = await reader.db
-    .selectFrom('orderLines')
-    .select(['orderId', 'productId', 'qty', 'freeQty', 'price', 'discount', 'tax'])
-    .where(
-      anyOf(
-        'orderId',
+  const lines = input.withLines
+    ? await linesByOrder(
+        reader.db,
         page.items.map(({ id }) => id),
-      ),
-    )
-    .orderBy('position')
-    .execute();
-  return {
-    ...page,
-    items: page.items.map((order) => ({ ...order, lines: lines.filter(({ orderId }) => orderId === order.id) })),
-  };
+      )
+    : undefined;
+  return { ...page, items: page.items.map((order) => ({ ...order, lines: lines?.get(order.id) ?? [] })) };
 }
 
 export async function getOrder(reader: Reader, { id }: { id: string }): Promise<OrderDetail> {
@@ -57,5 +78,5 @@ export async function getOrder(reader: Reader, { id }: { id: string }): Promise<
     .where('orderId', '=', id)
     .orderBy('orderMoves.id')
     .execute();
-  return { ...order, lines, timeline };
+  return { ...order, lines: lines.map((line) => ({ ...line, offers: line.offers ?? [] })), timeline };
 }

@@ -1,12 +1,15 @@
 import { schemeRoutes } from '@dms/domain/schemes';
 import { command, query, type Feature } from '../../platform/commands';
-import { getScheme, listSchemes } from './read-schemes';
+import { budgetChecks } from './budgets';
+import { getScheme, listSchemes, schemesExport } from './read-schemes';
 import { createScheme, updateScheme } from './save-scheme';
 
-export { budgetsLeft, drawOnBudgets, lockBudgets } from './budgets';
-export { liveOffers, type LiveOffers } from './live-offers';
+export { budgetsLeft, budgetTakenBy, drawOnBudgets, lockBudgets } from './budgets';
+export { liveOffers, runningTermsFor, type LiveOffers } from './live-offers';
 
 export const schemes: Feature = {
+  listExports: [schemesExport],
+  checks: budgetChecks,
   endpoints: [
     query(schemeRoutes.list, listSchemes),
     query(schemeRoutes.get, getScheme),

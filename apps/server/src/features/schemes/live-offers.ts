@@ -1,18 +1,23 @@
+import type { RangeScheme } from '@dms/domain/catalog';
+import type { OrgType } from '@dms/domain/core';
 import type { Offer } from '@dms/domain/pricing';
+import { reaches } from '@dms/domain/schemes';
 import { LRUCache } from 'lru-cache';
 import type { Reader } from '../../platform/commands';
 import { prepared, type Db } from '../../platform/database';
-import type { OrgRow } from '../access';
+import { findOrg, type OrgRow } from '../access';
 
-interface Terms {
-  offer: Offer;
+interface Terms extends Omit<RangeScheme, 'productIds'> {
   orgTypes: string[];
-  territories: string[] | null;
   productIds: Set<string>;
 }
 
 const runningAt = prepared((db, { now }: { now: string }) =>
-  db.selectFrom('schemes').select(['id', 'revision', 'budget']).where('startAt', '<=', now).where('endAt', '>', now),
+  db
+    .selectFrom('schemes')
+    .select(['id', 'revision', 'budget', 'budgetUsed'])
+    .where('startAt', '<=', now)
+    .where('endAt', '>', now),
 );
 
 // A revision's terms never change, so this cache is never stale and needs no invalidation.
@@ -22,14 +27,38 @@ const termsByRevision = new LRUCache<string, Terms>({
 });
 
 async function loadTerms(db: Db, schemeId: string): Promise<Terms> {
-  const { id, revision, name, type, slabs, orgTypes, territories, productIds } = await db
+  const { id, revision, name, type, slabs, endAt, orgTypes, territories, productIds } = await db
     .selectFrom('schemes')
     .selectAll()
     .where('id', '=', schemeId)
     .executeTakeFirstOrThrow();
-  const terms = { offer: { id, name, type, slabs }, orgTypes, territories, productIds: new Set(productIds) };
+  const offer = { id, name, type, slabs };
+  const terms = { revision, offer, endAt, orgTypes, territories, productIds: new Set(productIds) };
   termsByRevision.set(revision, terms);
   return terms;
+}
+
+/** Oldest first, without those whose budget is spent. */
+async function runningFor({ db, now }: Reader, tier: OrgType) {
+  const running = (await runningAt(db, { now })).sort((a, b) => (a.id < b.id ? -1 : 1));
+  const open: Terms[] = [];
+  const budgeted = new Set<string>();
+  for (const { id, revision, budget, budgetUsed } of running) {
+    if (budget !== null && budgetUsed >= budget) continue;
+    const terms = termsByRevision.get(revision) ?? (await loadTerms(db, id));
+    if (terms.orgTypes.includes(tier)) open.push(terms);
+    if (budget !== null) budgeted.add(id);
+  }
+  return { open, budgeted };
+}
+
+/** The running schemes of a tier that a caller may know: those of its own territory, or all for the tier's sellers. */
+export async function runningTermsFor(reader: Reader, tier: OrgType): Promise<Terms[]> {
+  const { db, caller } = reader;
+  const { open } = await runningFor(reader, tier);
+  if (caller.role !== 'salesRep' && caller.orgType !== tier) return open;
+  const { territory } = caller.role === 'salesRep' ? caller : await findOrg(db, caller.orgId);
+  return open.filter((terms) => reaches(terms, territory));
 }
 
 export interface LiveOffers {
@@ -39,16 +68,11 @@ export interface LiveOffers {
 }
 
 /** The schemes that a buyer can have right now. */
-export async function liveOffers({ db, now }: Reader, buyer: Pick<OrgRow, 'type' | 'territory'>): Promise<LiveOffers> {
-  const running = (await runningAt(db, { now })).sort((a, b) => (a.id < b.id ? -1 : 1));
-  const open: Terms[] = [];
-  for (const { id, revision } of running) {
-    const terms = termsByRevision.get(revision) ?? (await loadTerms(db, id));
-    if (terms.orgTypes.includes(buyer.type) && (terms.territories?.includes(buyer.territory ?? '') ?? true))
-      open.push(terms);
-  }
+export async function liveOffers(reader: Reader, buyer: Pick<OrgRow, 'type' | 'territory'>): Promise<LiveOffers> {
+  const { open, budgeted } = await runningFor(reader, buyer.type);
+  const reaching = open.filter((terms) => reaches(terms, buyer.territory));
   return {
-    on: (productId) => open.filter(({ productIds }) => productIds.has(productId)).map(({ offer }) => offer),
-    hasBudget: (schemeId) => running.some(({ id, budget }) => id === schemeId && budget !== null),
+    on: (productId) => reaching.filter(({ productIds }) => productIds.has(productId)).map(({ offer }) => offer),
+    hasBudget: (schemeId) => budgeted.has(schemeId),
   };
 }

@@ -5,6 +5,8 @@ export const catalogTables = {
   products: table(
     {
       id: text,
+      /** From `nextRevision`, at each change of the product or its tier prices. Caches and devices follow it. */
+      revision: text,
       sku: text,
       skuKey: text,
       name: text,
@@ -19,10 +21,11 @@ export const catalogTables = {
       brand: nullable(text),
       category: nullable(text),
       barcode: nullable(text),
+      pictureId: nullable(text),
       tracksBatches: initially<boolean>(false, bool),
       active: initially<boolean>(true, bool),
     },
-    { indexes: [{ on: ['skuKey'], unique: true }, { on: ['name', 'id'] }] },
+    { indexes: [{ on: ['skuKey'], unique: true }, { on: ['name', 'id'] }, { on: ['revision'] }, { on: ['barcode'] }] },
   ),
   prices: table(
     {
@@ -31,6 +34,6 @@ export const catalogTables = {
       productId: idOf('products'),
       price: int,
     },
-    { key: ['audience', 'productId'], checks: ['price >= 0'] },
+    { key: ['audience', 'productId'], indexes: [{ on: ['productId'] }], checks: ['price >= 0'] },
   ),
 };

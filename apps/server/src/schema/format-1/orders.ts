@@ -1,6 +1,6 @@
-import type { OrderKind, OrderStatus } from '@dms/domain/orders';
+import type { OrderChannel, OrderKind, OrderStatus } from '@dms/domain/orders';
 import type { Offer } from '@dms/domain/pricing';
-import { bool, idOf, instant, int, json, nullable, oneOf, table, text } from '../../platform/database/table';
+import { bool, idOf, initially, instant, int, json, nullable, oneOf, table, text } from '../../platform/database/table';
 
 export const orderTables = {
   orders: table(
@@ -12,6 +12,7 @@ export const orderTables = {
       buyerOrgId: idOf('orgs'),
       sellerOrgId: idOf('orgs'),
       placedByUserId: text,
+      channel: initially<OrderChannel>('app', oneOf<OrderChannel>()),
       interState: bool,
       subtotal: int,
       tax: int,
@@ -30,6 +31,7 @@ export const orderTables = {
         { on: ['sellerOrgId', 'id'] },
         { on: ['sellerOrgId', 'status'] },
         { on: ['buyerOrgId', 'status'] },
+        { on: ['kind', 'id'], where: "kind = 'primary'" },
       ],
       checks: ['"openValue" >= 0', '"notesInTransit" >= 0'],
     },
@@ -49,6 +51,10 @@ export const orderTables = {
       /** The schemes on offer when it was placed, applied again if the seller lowers it. */
       offers: nullable(json<Offer[]>()),
       freePieceCost: int,
+      /** What it has taken of its scheme's budget. */
+      budgetHeld: initially<number>(0, int),
+      /** What the buyer asked for, where the seller lowered it. */
+      askedQty: nullable(int),
       sentPieces: int,
     },
     { key: ['orderId', 'productId'], checks: ['qty > 0', '"sentPieces" between 0 and qty + "freeQty"'] },

@@ -13,7 +13,7 @@ export const schemeTables = {
       startAt: instant,
       endAt: instant,
       budget: nullable(int),
-      /** Kept only for schemes with a budget, since orders must queue to change it. */
+      /** Counts only the orders placed while it had a budget, since they must queue to change it. */
       budgetUsed: initially<number>(0, int),
       slabs: json<Slab[]>(),
       orgTypes: json<PartnerType[]>(),
@@ -23,4 +23,6 @@ export const schemeTables = {
     },
     { indexes: [{ on: ['endAt'] }], checks: ['"budgetUsed" >= 0', '"budgetUsed" <= budget'], wide: true },
   ),
+  /** What each scheme has given each buyer: billed, less credited back. */
+  schemeCosts: table({ schemeId: text, buyerOrgId: text, cost: int }, { key: ['schemeId', 'buyerOrgId'] }),
 };

@@ -1,0 +1,92 @@
+import { compareProducts, ProductSearch } from '@dms/domain/catalog';
+import { partnerTypes, type Page, type PageRequest } from '@dms/domain/core';
+import { pageFrom, prepared, readCursor, type Db, type Row } from '../../platform/database';
+import { newId } from '../../platform/ids';
+
+export interface Listing extends Row<'products'> {
+  tierPrices: Partial<Record<string, number>>;
+}
+
+export const tierPriceOf = (product: Listing, tier: string): number => product.tierPrices[tier] ?? product.basePrice;
+
+const newest = prepared((db) => db.selectFrom('products').select('revision').orderBy('revision', 'desc').limit(1));
+
+const latestRevision = async (db: Db): Promise<string> => (await newest(db, {}))[0]?.revision ?? '';
+
+/** Every write to a product or its tier prices sets this on the product. It holds the products' lock until the commit. */
+export async function nextRevision(db: Db): Promise<string> {
+  await db.lockName('products');
+  const [latest, fresh] = [await latestRevision(db), newId()];
+  // Another server's clock may be ahead of this one's.
+  return fresh > latest ? fresh : latest.slice(0, fresh.length) + nextSuffix(latest.slice(fresh.length));
+}
+
+const SUFFIX_DIGITS = 6;
+const nextSuffix = (suffix: string) => String(Number(suffix) + 1).padStart(SUFFIX_DIGITS, '0');
+
+/** All products with their tier prices, at one revision. */
+export class Range {
+  private index: ProductSearch<Listing> | undefined;
+
+  constructor(
+    readonly revision: string,
+    private readonly byName: Listing[],
+  ) {}
+
+  get all(): readonly Listing[] {
+    return this.byName;
+  }
+
+  /** By name, or the closest first for a search. */
+  page({ q, limit, cursor }: PageRequest & { q?: string }, isWanted: (product: Listing) => boolean): Page<Listing> {
+    const candidates = q ? (this.index ??= new ProductSearch(this.byName)).find(q) : this.byName;
+    let from = 0;
+    if (cursor) {
+      const [name = '', id = ''] = readCursor(cursor, 2).map(String);
+      from = q ? candidates.findIndex((product) => product.id === id) + 1 || Infinity : this.firstAfter({ name, id });
+    }
+    const rows: Listing[] = [];
+    for (let at = from; at < candidates.length && rows.length <= limit; at++) {
+      const product = candidates[at] as Listing;
+      if (isWanted(product)) rows.push(product);
+    }
+    return pageFrom(rows, limit, ({ name, id }) => [name, id]);
+  }
+
+  private firstAfter(position: { name: string; id: string }): number {
+    let [low, high] = [0, this.byName.length];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (compareProducts(this.byName[middle] as Listing, position) <= 0) low = middle + 1;
+      else high = middle;
+    }
+    return low;
+  }
+}
+
+async function loadRange(db: Db, revision: string): Promise<Range> {
+  const products = await db.selectFrom('products').selectAll().execute();
+  const prices = await db.selectFrom('prices').selectAll().where('audience', 'in', partnerTypes).execute();
+  const byId = new Map(products.map((product): [string, Listing] => [product.id, { ...product, tierPrices: {} }]));
+  for (const { audience, productId, price } of prices) {
+    const product = byId.get(productId);
+    if (product) product.tierPrices[audience] = price;
+  }
+  return new Range(revision, [...byId.values()].sort(compareProducts));
+}
+
+let held: { revision: string; range: Promise<Range> } | undefined;
+
+/** Each call asks the database for the revision, so what it gives is never stale, whichever process made the change. */
+export async function currentRange(db: Db): Promise<Range> {
+  const revision = await latestRevision(db);
+  if (held?.revision !== revision) {
+    const range = loadRange(db, revision);
+    held = { revision, range };
+    range.catch(() => (held = undefined));
+  }
+  return held.range;
+}
+
+export const inGroups = (product: Listing, { brand, category }: { brand?: string; category?: string }): boolean =>
+  (!brand || product.brand === brand) && (!category || product.category === category);
