@@ -7,8 +7,9 @@ import { getPricedProduct, listGroups, listProducts } from './products';
 import { createProduct, setTierPrices, updateProduct } from './save-product';
 
 export { findProducts, listProducts, type ProductRow } from './products';
-export { nextRevision } from './range';
-export { availablePieces, findSellables, priceFor, type Sellable } from './sellables';
+export { availabilityAt } from './list-catalog';
+export { currentRange, nextRevision, type Range } from './range';
+export { findSellables, priceFor, type Sellable } from './sellables';
 
 export const catalog: Feature = {
   listExports: [catalogExport, ownPricesExport],

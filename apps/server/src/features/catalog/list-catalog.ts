@@ -3,31 +3,32 @@ import { phrase, type Input, type Page } from '@dms/domain/core';
 import { taxRateOn } from '@dms/domain/pricing';
 import { sql } from 'kysely';
 import { listExport, readerFor, type Endpoint, type Reader } from '../../platform/commands';
-import { anyOf, prepared, type Db } from '../../platform/database';
+import { anyOf, prepared } from '../../platform/database';
+import { availableOn } from '../../schema/availability';
 import { findBuyer, type Trade } from '../access';
 import { liveOffers } from '../schemes';
 import { currentRange, inGroups, tierPriceOf } from './range';
-import { availablePieces } from './sellables';
 
-const inStockAt = prepared((db, { orgId }: { orgId: string }) =>
+const inStockAt = prepared((db, { orgId, today }: { orgId: string; today: string }) =>
   db
     .selectFrom('stockItems')
-    .select(['productId', availablePieces.as('available')])
+    .select(['productId', availableOn(today).as('available')])
     .where('orgId', '=', orgId)
-    .where(availablePieces, '>', sql.lit(0)),
+    .whereRef('onHand', '>', 'reserved'),
 );
 
-export async function availabilityAt(db: Db, orgId: string): Promise<Availability> {
+export async function availabilityAt({ db, today }: Reader, orgId: string): Promise<Availability> {
   const available: Availability = {};
-  for (const row of await inStockAt(db, { orgId })) available[row.productId] = row.available;
+  for (const row of await inStockAt(db, { orgId, today }))
+    if (row.available > 0) available[row.productId] = row.available;
   return available;
 }
 
 /** The seller's stock and the buyer's own prices, in one round trip. */
-const figuresOf = prepared((db, { sellerOrgId, buyerOrgId, ids }: Trade & { ids: string[] }) =>
+const figuresOf = prepared((db, { sellerOrgId, buyerOrgId, ids, today }: Trade & { ids: string[]; today: string }) =>
   db
     .selectFrom('stockItems')
-    .select(['productId', availablePieces.as('figure'), sql<number>`0`.as('isPrice')])
+    .select(['productId', availableOn(today).as('figure'), sql<number>`0`.as('isPrice')])
     .where('orgId', '=', sellerOrgId)
     .where(anyOf('productId', ids))
     .unionAll(
@@ -43,7 +44,7 @@ async function listCatalog(reader: Reader, input: Input<typeof catalogRoutes.lis
   const { db, today } = reader;
   const { buyer, sellerOrgId, buyerOrgId } = await findBuyer(reader, input.buyerOrgId);
   const [range, offers] = await Promise.all([currentRange(db), liveOffers(reader, buyer)]);
-  const inStock = input.inStock ? await availabilityAt(db, sellerOrgId) : undefined;
+  const inStock = input.inStock ? await availabilityAt(reader, sellerOrgId) : undefined;
   const { items, nextCursor } = range.page(
     input,
     (product) =>
@@ -57,6 +58,7 @@ async function listCatalog(reader: Reader, input: Input<typeof catalogRoutes.lis
   for (const { productId, figure, isPrice } of await figuresOf(db, {
     sellerOrgId,
     buyerOrgId,
+    today,
     ids: items.map(({ id }) => id),
   }))
     (isPrice ? ownPrices : available).set(productId, figure);

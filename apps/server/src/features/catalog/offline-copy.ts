@@ -54,7 +54,7 @@ async function ordersFrom({ db, caller }: Reader, sellerOrgId: string): Promise<
 
 export async function stockChanges(reader: Reader, { sellerOrgId, digests }: Input<typeof copyRoutes.stock>) {
   allowOnly(await ordersFrom(reader, sellerOrgId));
-  return stockChangesSince(digests, await availabilityAt(reader.db, sellerOrgId));
+  return stockChangesSince(digests, await availabilityAt(reader, sellerOrgId));
 }
 
 const buyersWithAccounts = (db: Db) =>

@@ -28,18 +28,23 @@ const nextSuffix = (suffix: string) => String(Number(suffix) + 1).padStart(SUFFI
 export class Range {
   private index: ProductSearch<Listing> | undefined;
 
+  private readonly byId: Map<string, Listing>;
+
   constructor(
     readonly revision: string,
-    private readonly byName: Listing[],
-  ) {}
+    /** By name. */
+    readonly all: readonly Listing[],
+  ) {
+    this.byId = new Map(all.map((product) => [product.id, product]));
+  }
 
-  get all(): readonly Listing[] {
-    return this.byName;
+  find(id: string): Listing | undefined {
+    return this.byId.get(id);
   }
 
   /** By name, or the closest first for a search. */
   page({ q, limit, cursor }: PageRequest & { q?: string }, isWanted: (product: Listing) => boolean): Page<Listing> {
-    const candidates = q ? (this.index ??= new ProductSearch(this.byName)).find(q) : this.byName;
+    const candidates = q ? (this.index ??= new ProductSearch(this.all)).find(q) : this.all;
     let from = 0;
     if (cursor) {
       const [name = '', id = ''] = readCursor(cursor, 2).map(String);
@@ -54,10 +59,10 @@ export class Range {
   }
 
   private firstAfter(position: { name: string; id: string }): number {
-    let [low, high] = [0, this.byName.length];
+    let [low, high] = [0, this.all.length];
     while (low < high) {
       const middle = (low + high) >> 1;
-      if (compareProducts(this.byName[middle] as Listing, position) <= 0) low = middle + 1;
+      if (compareProducts(this.all[middle] as Listing, position) <= 0) low = middle + 1;
       else high = middle;
     }
     return low;

@@ -2,6 +2,7 @@ import { taxRateOn, type LineToPrice } from '@dms/domain/pricing';
 import { sql } from 'kysely';
 import type { Reader } from '../../platform/commands';
 import { anyOf, prepared } from '../../platform/database';
+import { availableOn } from '../../schema/availability';
 import type { Parties, Trade } from '../access';
 import type { LiveOffers } from '../schemes';
 
@@ -12,20 +13,20 @@ export const priceFor = (orgId: string, tier: string) => {
   return sql<number>`coalesce(${listedFor(orgId)}, ${listedFor(tier)}, products."basePrice")`;
 };
 
-/** Of a row of `stockItems`, which may be missing. */
-export const availablePieces = sql<number>`coalesce("onHand" - reserved, 0)`;
-
-const productsToSell = prepared((db, values: Trade & { sellerType: string; buyerType: string; ids: string[] }) =>
-  db
-    .selectFrom('products')
-    .leftJoin('stockItems', (join) => join.onRef('productId', '=', 'products.id').on('orgId', '=', values.sellerOrgId))
-    .select(['id', 'name', 'active', 'taxRateBps', 'taxChanges'])
-    .select([
-      availablePieces.as('available'),
-      priceFor(values.buyerOrgId, values.buyerType).as('price'),
-      priceFor(values.sellerOrgId, values.sellerType).as('sellerPrice'),
-    ])
-    .where(anyOf('products.id', values.ids)),
+const productsToSell = prepared(
+  (db, values: Trade & { sellerType: string; buyerType: string; today: string; ids: string[] }) =>
+    db
+      .selectFrom('products')
+      .leftJoin('stockItems', (join) =>
+        join.onRef('productId', '=', 'products.id').on('orgId', '=', values.sellerOrgId),
+      )
+      .select(['id', 'name', 'active', 'taxRateBps', 'taxChanges'])
+      .select([
+        availableOn(values.today).as('available'),
+        priceFor(values.buyerOrgId, values.buyerType).as('price'),
+        priceFor(values.sellerOrgId, values.sellerType).as('sellerPrice'),
+      ])
+      .where(anyOf('products.id', values.ids)),
 );
 
 export interface Sellable extends Omit<LineToPrice, 'qty'> {
@@ -50,6 +51,7 @@ export async function findSellables(
     sellerType: seller.type,
     buyerType: buyer.type,
     ids,
+    today,
   });
   return new Map(
     rows.map((row) => [

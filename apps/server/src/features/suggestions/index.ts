@@ -1,3 +1,7 @@
-import type { Feature } from '../../platform/commands';
+import { suggestionRoute } from '@dms/domain/suggestions';
+import { query, type Feature } from '../../platform/commands';
+import { suggestOrder } from './suggest-order';
 
-export const suggestions: Feature = {};
+export { suggestForShops } from './suggest-order';
+
+export const suggestions: Feature = { endpoints: [query(suggestionRoute, suggestOrder)] };

@@ -1,0 +1,3 @@
+export * from './beats';
+export * from './targets';
+export * from './visits';

@@ -1,0 +1,3 @@
+export * from './from-purchases';
+export * from './from-sales';
+export * from './suggestions';
