@@ -85,7 +85,7 @@ export type Transport = z.infer<typeof transportFields>;
 
 const taxDocument = z.object({
   id: z.string(),
-  kind: z.enum(['sale', 'debitNote', 'opening', 'creditNote', 'commercialCredit']),
+  kind: z.enum(['sale', 'debitNote', 'opening', 'bounce', 'creditNote', 'commercialCredit']),
   number: z.string(),
   date: z.string(),
   buyerName: z.string(),

@@ -1,4 +1,14 @@
-export type Series = 'invoice' | 'creditNote' | 'debitNote' | 'receipt' | 'commercialCredit';
+/** A seller chooses the prefix of its invoices. */
+export const seriesPrefixes = {
+  creditNote: 'CN',
+  debitNote: 'DBN',
+  receipt: 'RCT',
+  commercialCredit: 'CCN',
+  refund: 'RFD',
+  writeOff: 'WO',
+  setOff: 'ADJ',
+};
+export type Series = 'invoice' | keyof typeof seriesPrefixes;
 
 const MAX_NUMBER_LENGTH = 16;
 

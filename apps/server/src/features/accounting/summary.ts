@@ -1,5 +1,6 @@
 import type { NetTrade } from '@dms/domain/accounting';
 import type { DateRange } from '@dms/domain/documents';
+import { commercialReasons } from '@dms/domain/receivables';
 import type { Reader } from '../../platform/commands';
 import { total } from '../../platform/database';
 import { documentTypes, entriesOf } from './postings';
@@ -20,7 +21,7 @@ async function netTrade(reader: Reader, ids: ReturnType<typeof documentIds>): Pr
       ])
       .where('id', 'in', ids);
   const billed = await sums('invoices').executeTakeFirstOrThrow();
-  const credited = await sums('creditNotes').where('reason', '!=', 'claim').executeTakeFirstOrThrow();
+  const credited = await sums('creditNotes').where('reason', 'not in', commercialReasons).executeTakeFirstOrThrow();
   return {
     documents: billed.documents + credited.documents,
     taxable: billed.taxable - credited.taxable,

@@ -1,8 +1,6 @@
 import { documentRoutes } from '@dms/domain/documents';
 import { download, type Feature } from '../../platform/commands';
 
-export { entryNames, type EntryType } from './entries';
-export { groupBy, indexBy } from './grouping';
 export * from './tax-documents';
 
 // The PDF library and its fonts load with the first print, so that the server starts small.

@@ -1,11 +1,12 @@
 import type { Irn, TaxDocumentKind, Transport } from '@dms/domain/accounting';
 import { found, sumBy } from '@dms/domain/core';
 import type { Taxes } from '@dms/domain/pricing';
+import { commercialReasons } from '@dms/domain/receivables';
 import type { Reader } from '../../platform/commands';
 import { anyOf, type Db, type Row } from '../../platform/database';
 import type { BatchOnRecord, PartyOnRecord } from '../../schema';
 import { allowOnly, visibleTrade, type Trade } from '../access';
-import { groupBy, indexBy } from './grouping';
+import { groupBy, indexBy } from '../receivables';
 
 export interface TaxValue extends Taxes {
   taxable: number;
@@ -56,10 +57,14 @@ export const sumValues = (values: readonly TaxValue[]): TaxValue => ({
 });
 
 export const creditKindOf = ({ reason }: Pick<Row<'creditNotes'>, 'reason'>): TaxDocumentKind =>
-  reason === 'claim' ? 'commercialCredit' : 'creditNote';
+  commercialReasons.includes(reason) ? 'commercialCredit' : 'creditNote';
 
 /** Opening balances and commercial credit notes change only the account. */
-export const isUnderGst = ({ kind }: Pick<TaxDocument, 'kind'>) => kind !== 'opening' && kind !== 'commercialCredit';
+export const isUnderGst = ({ kind }: Pick<TaxDocument, 'kind'>) =>
+  kind === 'sale' || kind === 'debitNote' || kind === 'creditNote';
+
+/** The number and date of the bill that a note corrects, which may be from before the move to this product. */
+export const correctedBill = ({ original, credit }: TaxDocument) => original ?? credit?.earlierBill ?? null;
 
 /** A note is taxed and reported as its invoice was, even if the buyer has since moved or registered. */
 export function supplyOf({ original, ...document }: TaxDocument) {
@@ -112,7 +117,7 @@ export async function withLines(db: Db, documents: readonly TaxDocument[]): Prom
     .select(['line.creditNoteId as documentId', 'products.caseSize', 'products.hsn as presentHsn'])
     .where(anyOf('line.creditNoteId', ids))
     .execute();
-  const unpriced = { freeQty: 0, price: null, discount: 0, mrp: null, batches: null };
+  const unpriced = { freeQty: 0, price: null, discount: 0, mrp: null };
   const lines = [...billed, ...credited.map((line) => ({ ...unpriced, ...line, qty: line.pieces }))]
     .sort((a, b) => a.position - b.position)
     // A code that was missing on the day can still be supplied, or the document could never be reported.

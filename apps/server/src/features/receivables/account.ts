@@ -2,8 +2,7 @@ import { addDays, found } from '@dms/domain/core';
 import { exposureOf, type AccountBalances } from '@dms/domain/receivables';
 import type { Command, Reader } from '../../platform/commands';
 import { prepared, type Db, type Row } from '../../platform/database';
-import { newId } from '../../platform/ids';
-import { announce, type Parties, type Trade } from '../access';
+import { announce, lockParties, type Parties, type Trade } from '../access';
 
 const accountOf = prepared((db, { sellerOrgId, buyerOrgId }: Trade) =>
   db
@@ -15,6 +14,12 @@ const accountOf = prepared((db, { sellerOrgId, buyerOrgId }: Trade) =>
 
 export const findAccount = async (db: Db, trade: Trade): Promise<Row<'tradeAccounts'>> =>
   found((await accountOf(db, trade))[0]);
+
+/** The caller's account with one of its buyers, past or present, as it stands under the buyer's lock. */
+export async function lockOwnAccount(tx: Command, buyerOrgId: string) {
+  const parties = await lockParties(tx, { sellerOrgId: tx.caller.orgId, buyerOrgId }, 'buyer');
+  return { parties, account: await findAccount(tx.db, parties) };
+}
 
 /** Opens the accounts that do not exist yet. */
 export const setCreditTerms = (
@@ -45,9 +50,10 @@ export async function changeOpenOrders(
     await addToBalances(tx.db, { sellerOrgId, buyerOrgId, outstanding: 0, onAccount: 0, openOrders });
 }
 
-type Document = Pick<Row<'accountEntries'>, 'type' | 'refId' | 'number' | 'date'>;
+/** An entry has its document's id, unless it is a second entry for that document. */
+type Document = Pick<Row<'accountEntries'>, 'type' | 'refId' | 'number' | 'date'> & { id?: string };
 
-/** The only writer of money owed: it appends to the statement and moves the balances with it. The buyer must be locked. */
+/** It appends to the statement and moves the balances with it. The buyer must be locked. */
 export async function postToAccount(
   tx: Command,
   parties: Parties,
@@ -56,11 +62,13 @@ export async function postToAccount(
 ): Promise<void> {
   const { sellerOrgId, buyerOrgId } = parties;
   await addToBalances(tx.db, { sellerOrgId, buyerOrgId, outstanding, onAccount, openOrders: 0 });
-  tx.append('accountEntries', [{ id: newId(), sellerOrgId, buyerOrgId, ...document, amount: outstanding - onAccount }]);
+  tx.append('accountEntries', [
+    { id: document.refId, sellerOrgId, buyerOrgId, ...document, amount: outstanding - onAccount },
+  ]);
   announce(tx, 'receivables', parties);
 }
 
-async function isHeldForOverdue({ db, today }: Reader, { seller, buyer }: Parties): Promise<boolean> {
+export async function isHeldForOverdue({ db, today }: Reader, { seller, buyer }: Parties): Promise<boolean> {
   if (seller.holdOverdueDays === null) return false;
   const late = await db
     .selectFrom('invoices')

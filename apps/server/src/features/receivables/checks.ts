@@ -37,14 +37,45 @@ export const receivableChecks = [
   sumsAgree(
     "An invoice's amount equals the sum of its lines",
     'id',
-    "select id, amount from invoices where kind != 'opening'",
+    "select id, amount from invoices where kind in ('sale', 'debitNote')",
     'select "invoiceId" as id, taxable + cgst + sgst + igst as amount from "invoiceLines"',
   ),
+  never("An invoice's credits are never more than it billed", 'select id from invoices where credited > amount'),
+  sumsAgree(
+    'A payment or credit note equals what it settled, what was refunded of it and what is still on account',
+    'id',
+    `select id, amount - unapplied as amount from payments where id not in (select id from reversals)
+     union all select id, amount - unapplied from "creditNotes"`,
+    `select "sourceId" as id, amount from allocations where source != 'writeOff'
+     union all select "sourceId", amount from "refundParts" where "sourceId" not in (select id from reversals)`,
+  ),
+  sumsAgree(
+    'Each refund, write-off and set-off equals the sum of its parts',
+    'id',
+    'select id, amount from "accountAdjustments"',
+    `select "refundId" as id, amount from "refundParts"
+     union all select "entryId", amount from allocations where "entryId" in (select id from "accountAdjustments")`,
+  ),
+  sumsAgree(
+    "A bill's written-off amount equals its write-offs",
+    'id',
+    'select id, "writtenOff" as amount from invoices where "writtenOff" != 0',
+    `select "invoiceId" as id, amount from allocations where source = 'writeOff'`,
+  ),
+  sumsAgree(
+    'Each receipt, reversal, refund and write-off is on the statement',
+    'id',
+    `select id, -amount as amount from payments where id not in (select id from reversals)
+     union all select id, amount from "accountAdjustments" where type = 'refund'
+     union all select id, -amount from "accountAdjustments" where type = 'writeOff'`,
+    `select "refId" as id, amount from "accountEntries" where type in ('payment', 'reversal', 'refund', 'writeOff')`,
+  ),
   never(
-    "An invoice's credits are never more than it billed",
-    "select id from invoices where kind != 'opening' and credited > amount",
+    'A confirmed report, and no other, has a receipt of its amount',
+    `select r.id from "paymentReports" r left join payments p on p.id = r."paymentId"
+     where coalesce(p.amount, 0) != case when r.status = 'Confirmed' then r.amount else 0 end`,
   ),
   gapless('Invoice', "invoices where kind = 'sale'"),
   gapless('Debit note', "invoices where kind = 'debitNote'"),
-  gapless('Credit note', `"creditNotes" where reason != 'claim'`),
+  gapless('Credit note', `"creditNotes" where reason not in ('claim', 'opening')`),
 ];

@@ -15,7 +15,17 @@ export async function issueCommercialCredit(
   const numbered = await nextNumber(tx, parties.seller, 'commercialCredit');
   const value = { taxable: amount, cgst: 0, sgst: 0, igst: 0, amount, unapplied: amount };
   await tx.db.insertRows('creditNotes', [
-    { id, reason: 'claim', invoiceId: null, date: tx.today, note, ...numbered, ...partiesOnRecord(parties), ...value },
+    {
+      id,
+      reason: 'claim',
+      invoiceId: null,
+      earlierBill: null,
+      date: tx.today,
+      note,
+      ...numbered,
+      ...partiesOnRecord(parties),
+      ...value,
+    },
   ]);
   await postToAccount(
     tx,

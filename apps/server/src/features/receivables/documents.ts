@@ -1,9 +1,9 @@
 import { financialYearOf, found, sumBy } from '@dms/domain/core';
 import { amountOf, type Value } from '@dms/domain/pricing';
-import { documentNumber, type Series } from '@dms/domain/receivables';
+import { documentNumber, seriesPrefixes, type Series } from '@dms/domain/receivables';
 import type { Command } from '../../platform/commands';
 import { prepared } from '../../platform/database';
-import type { PartyOnRecord } from '../../schema';
+import type { BatchOnRecord, PartyOnRecord } from '../../schema';
 import type { OrgRow, Parties } from '../access';
 
 const count = prepared((db, counter: { orgId: string; series: Series; financialYear: number }) =>
@@ -18,13 +18,11 @@ const count = prepared((db, counter: { orgId: string; series: Series; financialY
     .returning('last'),
 );
 
-const prefixes = { creditNote: 'CN', debitNote: 'DBN', receipt: 'RCT', commercialCredit: 'CCN' };
-
 /** The counter moves in the document's own transaction, so numbers have no gaps. */
 export async function nextNumber(tx: Command, seller: OrgRow, series: Series) {
   const financialYear = financialYearOf(tx.today);
   const sequence = found((await count(tx.db, { orgId: seller.id, series, financialYear }))[0]).last;
-  const prefix = series === 'invoice' ? seller.invoicePrefix : prefixes[series];
+  const prefix = series === 'invoice' ? seller.invoicePrefix : seriesPrefixes[series];
   return { number: documentNumber(prefix, financialYear, sequence), financialYear, sequence };
 }
 
@@ -52,3 +50,9 @@ export const totalsOf = (lines: Value[]) => ({
   igst: sumBy(lines, (line) => line.igst),
   amount: sumBy(lines, amountOf),
 });
+
+/** The batches of an invoice line as a note against it carries them: only those in `parts`, with their pieces. */
+export const batchesAmong = (billed: BatchOnRecord[] | null, parts: { batchNo?: string; qty: number }[]) =>
+  billed
+    ?.map((batch) => ({ ...batch, pieces: sumBy(parts, ({ batchNo, qty }) => (batchNo === batch.batchNo ? qty : 0)) }))
+    .filter(({ pieces }) => pieces > 0) ?? null;

@@ -39,6 +39,8 @@ export async function issueInvoice(
     dueDate: addDays(tx.today, creditDays),
     paid: 0,
     credited: 0,
+    writtenOff: 0,
+    remindedOn: null,
     balance: totals.amount,
   };
   const lines = given.map((line, position) => ({ invoiceId: invoice.id, position, creditedPieces: 0, ...line }));

@@ -1,6 +1,25 @@
 import type { Address } from '@dms/domain/core';
-import type { CreditNoteReason, InvoiceKind, PaymentMode, Series } from '@dms/domain/receivables';
-import { date, idOf, initially, instant, int, json, nullable, oneOf, table, text } from '../../platform/database/table';
+import type {
+  CreditNoteReason,
+  EntryType,
+  InvoiceKind,
+  PaymentMode,
+  PaymentReportStatus,
+  Series,
+} from '@dms/domain/receivables';
+import {
+  date,
+  idOf,
+  initially,
+  instant,
+  int,
+  json,
+  nullable,
+  oneOf,
+  table,
+  text,
+  type Index,
+} from '../../platform/database/table';
 
 /** A party as a document was issued to or by it. */
 export interface PartyOnRecord {
@@ -33,6 +52,8 @@ const goods = {
   taxRateBps: int,
 };
 const scheme = { schemeId: nullable(text), schemeCost: int };
+const onAccount: Index<'buyerOrgId' | 'sellerOrgId'> = { on: ['buyerOrgId', 'sellerOrgId'], where: 'unapplied > 0' };
+const paid = { amount: int, mode: oneOf<PaymentMode>(), reference: text, date };
 const zero = initially<number>(0, int);
 
 export const receivableTables = {
@@ -57,7 +78,7 @@ export const receivableTables = {
     {
       id: text,
       ...trade,
-      type: oneOf<'invoice' | 'opening' | 'debitNote' | 'creditNote' | 'payment' | 'reversal'>(),
+      type: oneOf<EntryType>(),
       refId: text,
       number: text,
       /** Positive when the buyer owes more. */
@@ -86,7 +107,9 @@ export const receivableTables = {
       amount: int,
       paid: int,
       credited: int,
+      writtenOff: int,
       balance: int,
+      remindedOn: nullable(date),
       ...parties,
     },
     {
@@ -94,7 +117,7 @@ export const receivableTables = {
         { on: ['sellerOrgId', 'id'] },
         { on: ['buyerOrgId', 'id'] },
         { on: ['buyerOrgId', 'date'] },
-        { on: ['buyerOrgId', 'sellerOrgId', 'dueDate', 'balance'], where: 'balance > 0' },
+        { on: ['buyerOrgId', 'sellerOrgId', 'dueDate', 'balance', 'date'], where: 'balance > 0' },
       ],
       checks: ['balance between 0 and amount', 'paid >= 0'],
       wide: true,
@@ -124,6 +147,8 @@ export const receivableTables = {
       ...numbered,
       ...trade,
       invoiceId: nullable(idOf('invoices')),
+      /** The bill of goods that were sold before the move to this product. */
+      earlierBill: nullable(json<{ number: string; date: string }>()),
       date,
       ...value,
       amount: int,
@@ -133,13 +158,13 @@ export const receivableTables = {
       ...parties,
     },
     {
-      indexes: [{ on: ['invoiceId'] }, { on: ['sellerOrgId', 'id'] }, { on: ['buyerOrgId', 'id'] }],
+      indexes: [{ on: ['invoiceId'] }, { on: ['sellerOrgId', 'id'] }, { on: ['buyerOrgId', 'id'] }, onAccount],
       checks: ['unapplied between 0 and amount'],
       wide: true,
     },
   ),
   creditNoteLines: table(
-    { creditNoteId: text, ...goods, pieces: int, ...value, ...scheme },
+    { creditNoteId: text, ...goods, pieces: int, ...value, ...scheme, batches: nullable(json<BatchOnRecord[]>()) },
     { key: ['creditNoteId', 'productId'] },
   ),
   payments: table(
@@ -147,24 +172,62 @@ export const receivableTables = {
       id: text,
       number: text,
       ...trade,
-      amount: int,
+      ...paid,
       unapplied: int,
-      mode: oneOf<PaymentMode>(),
-      reference: text,
-      date,
       byUserId: text,
       at: instant,
+      ...parties,
     },
     {
-      indexes: [{ on: ['sellerOrgId', 'id'] }, { on: ['buyerOrgId', 'id'] }],
+      indexes: [{ on: ['sellerOrgId', 'id'] }, { on: ['buyerOrgId', 'id'] }, onAccount],
       checks: ['unapplied between 0 and amount'],
+      wide: true,
     },
   ),
+  /** A buyer's or a rep's word that money was paid. It moves nothing until the seller confirms it. */
+  paymentReports: table(
+    {
+      id: text,
+      status: oneOf<PaymentReportStatus>(),
+      ...trade,
+      invoiceId: nullable(idOf('invoices')),
+      ...paid,
+      byUserId: text,
+      at: instant,
+      reason: nullable(text),
+      paymentId: nullable(text),
+    },
+    { indexes: [{ on: ['sellerOrgId', 'status', 'id'] }, { on: ['buyerOrgId', 'id'] }] },
+  ),
+  accountAdjustments: table({
+    id: text,
+    type: oneOf<'refund' | 'writeOff' | 'setOff'>(),
+    number: text,
+    ...trade,
+    ...paid,
+    /** Only a refund has one. */
+    mode: nullable(oneOf<PaymentMode>()),
+    byUserId: text,
+    at: instant,
+  }),
+  /** Which payment or credit note each refund paid back. */
+  refundParts: table({ sourceId: text, refundId: text, amount: int }, { key: ['sourceId', 'refundId'] }),
   /** A reversal has its payment's id. */
   reversals: table({ id: idOf('payments'), reason: text, byUserId: text, at: instant }),
   /** Which money settled which bill. A bill's balance is its amount less these. */
   allocations: table(
-    { invoiceId: text, id: text, source: oneOf<'payment' | 'creditNote'>(), sourceId: text, amount: int, date },
-    { key: ['invoiceId', 'id'], indexes: [{ on: ['sourceId'] }] },
+    {
+      invoiceId: text,
+      id: text,
+      source: oneOf<'payment' | 'creditNote' | 'writeOff'>(),
+      sourceId: text,
+      /** The line of the statement that made it. */ entryId: text,
+      amount: int,
+      date,
+    },
+    {
+      key: ['invoiceId', 'id'],
+      indexes: [{ on: ['sourceId'] }, { on: ['entryId'], where: '"entryId" != "sourceId"' }],
+    },
   ),
 };

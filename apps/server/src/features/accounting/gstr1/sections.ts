@@ -1,7 +1,8 @@
 import { gstUnitOf, type Gstr1Section } from '@dms/domain/accounting';
 import { formatDate, formatDecimal, stateNames } from '@dms/domain/core';
 import { amountOf, piecesOf } from '@dms/domain/pricing';
-import { groupBy, sumValues, supplyOf, type TaxDocument, type TaxValue, type WithLines } from '../../documents';
+import { sumValues, supplyOf, type TaxDocument, type TaxValue, type WithLines } from '../../documents';
+import { groupBy } from '../../receivables';
 
 type Cell = string | number;
 

@@ -1,7 +1,7 @@
 import { gstUnitOf, MAX_E_INVOICE_LINES, portalRefusals } from '@dms/domain/accounting';
 import { share, type Refusal } from '@dms/domain/core';
 import { amountOf, taxOf, type Taxes } from '@dms/domain/pricing';
-import { isUnderGst, supplyOf, type TaxDocument, type TaxLine } from '../../documents';
+import { correctedBill, isUnderGst, supplyOf, type TaxDocument, type TaxLine } from '../../documents';
 import { particularsOf, portalDate, portalText, rupeesOf, type Filing, type PortalParty } from './particulars';
 
 /** Why the portal takes no e-invoice for a document, if it takes none. */
@@ -51,7 +51,8 @@ const item = (line: TaxLine, index: number) => ({
 /** INV-01 version 1.1, in the list that the portal's upload takes. */
 export function eInvoiceJson(filing: Filing) {
   const { document } = filing;
-  const { kind, lines, original } = document;
+  const { kind, lines } = document;
+  const original = correctedBill(document);
   const { buyerGstin, placeOfSupply } = supplyOf(document);
   const refusal = whyNoEInvoice(document, buyerGstin);
   if (refusal) throw refusal;
@@ -76,7 +77,7 @@ export function eInvoiceJson(filing: Filing) {
         IgstVal: rupeesOf(document.igst),
         TotInvVal: rupeesOf(document.amount),
       },
-      ...(original?.kind === 'sale' && {
+      ...(original && {
         RefDtls: { PrecDocDtls: [{ InvNo: original.number.toUpperCase(), InvDt: portalDate(original.date) }] },
       }),
     },

@@ -8,7 +8,8 @@ import {
 } from '@dms/domain/accounting';
 import { found, sumBy } from '@dms/domain/core';
 import { amountOf, piecesOf } from '@dms/domain/pricing';
-import { groupBy, sumValues, supplyOf, type TaxLine, type WithLines } from '../../documents';
+import { sumValues, supplyOf, type TaxLine, type WithLines } from '../../documents';
+import { groupBy } from '../../receivables';
 import { particularsOf, portalDate, portalText, rupeesOf, type Filing } from './particulars';
 
 /** The threshold counts tax, but not exempt goods. */

@@ -2,9 +2,10 @@ import { found } from '@dms/domain/core';
 import type { DateRange } from '@dms/domain/documents';
 import { XMLBuilder } from 'fast-xml-parser';
 import { Download, type Reader } from '../../../platform/commands';
-import { anyOf } from '../../../platform/database';
+import { anyOf, total, type Db } from '../../../platform/database';
 import { findOrg } from '../../access';
-import { findTaxDocuments, groupBy, indexBy, withLines } from '../../documents';
+import { findTaxDocuments, withLines } from '../../documents';
+import { groupBy, indexBy } from '../../receivables';
 import { BOTH_SIDES, entriesOf, entryPages, rangeLabel, type Entry } from '../postings';
 import { partyLedgerNames } from './ledgers';
 import { mastersFor } from './masters';
@@ -34,31 +35,43 @@ async function partiesOf(reader: Reader) {
 
 type PartyOf = Awaited<ReturnType<typeof partiesOf>>;
 
+/** How much each entry moved each bill, when it was posted: a later set-off is a voucher of its own. */
+function billsMovedBy(db: Db, entries: Entry[]) {
+  const ids = entries.map(({ id }) => id);
+  return (
+    db
+      .selectFrom('allocations')
+      .innerJoin('invoices', 'invoices.id', 'allocations.invoiceId')
+      .select(['entryId', 'invoices.number', total('allocations.amount').as('amount')])
+      // Spelled so that each half has an index.
+      .where((eb) =>
+        eb.or([
+          eb.and([anyOf('sourceId', ids), eb('entryId', '=', eb.ref('sourceId'))]),
+          eb.and([anyOf('entryId', ids), eb('entryId', '!=', eb.ref('sourceId'))]),
+        ]),
+      )
+      .groupBy(['entryId', 'invoices.id'])
+      .orderBy('invoices.id')
+      .execute()
+  );
+}
+
 async function* postingPages(reader: Reader, range: DateRange, partyOf: PartyOf): AsyncGenerator<Posting[]> {
   const { db, caller } = reader;
   for await (const entries of entryPages(reader, BOTH_SIDES, range)) {
     const ids = entries.map(({ refId }) => refId);
     const documents = indexBy(await withLines(db, [...(await findTaxDocuments(db, ids)).values()]), ({ id }) => id);
-    const payments = indexBy(
-      await db.selectFrom('payments').selectAll().where(anyOf('id', ids)).execute(),
-      ({ id }) => id,
-    );
-    const allocations = await db
-      .selectFrom('allocations')
-      .innerJoin('invoices', 'invoices.id', 'allocations.invoiceId')
-      .select(['allocations.sourceId', 'allocations.amount', 'invoices.number'])
-      .where(anyOf('allocations.sourceId', ids))
-      .where('allocations.amount', '>', 0)
-      .orderBy('allocations.id')
-      .execute();
-    const settled = groupBy(allocations, ({ sourceId }) => sourceId);
+    const paidIn = (table: 'payments' | 'accountAdjustments') =>
+      db.selectFrom(table).select(['id', 'mode', 'reference']).where(anyOf('id', ids)).execute();
+    const payments = indexBy([...(await paidIn('payments')), ...(await paidIn('accountAdjustments'))], ({ id }) => id);
+    const settled = groupBy(await billsMovedBy(db, entries), ({ entryId }) => entryId);
     yield entries.map((entry) => ({
       entry,
       book: entry.sellerOrgId === caller.orgId ? 'sales' : 'purchases',
       partyLedger: partyOf(entry).ledger,
       document: documents.get(entry.refId),
       payment: payments.get(entry.refId),
-      settles: settled.get(entry.refId) ?? [],
+      settles: settled.get(entry.id) ?? [],
     }));
   }
 }

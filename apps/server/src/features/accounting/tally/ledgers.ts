@@ -28,6 +28,7 @@ export const ledgers = {
   bank: { name: 'Bank', group: 'Bank Accounts' },
   opening: { name: 'Opening Balances', group: 'Suspense A/c' },
   writeOff: { name: 'Balances Written Off', group: 'Indirect Expenses' },
+  writeBack: { name: 'Balances Written Back', group: 'Indirect Incomes' },
   claimsAllowed: { name: 'Scheme Claims Allowed', group: 'Indirect Expenses' },
   claimsReceived: { name: 'Scheme Claims Received', group: 'Indirect Incomes' },
 } satisfies Record<string, Ledger>;

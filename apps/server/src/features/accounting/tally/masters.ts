@@ -49,6 +49,7 @@ export function* mastersFor(posting: Posting, party: OrgRow): Generator<[key: st
   const { book, partyLedger, entry } = posting;
   const goods = goodsOf(posting);
   yield [`ledger ${partyLedger}`, () => partyMaster(partyLedger, book, party)];
+  if (entry.type === 'setOff') return;
   const own = goods
     ? [
         ...goods.lines.map((line) => goodsLedger(book, line.taxRateBps)),

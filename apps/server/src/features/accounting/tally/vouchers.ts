@@ -1,19 +1,20 @@
 import { gstUnitOf } from '@dms/domain/accounting';
-import { daysBetween, formatDecimal, share, stateNames } from '@dms/domain/core';
+import { daysBetween, formatDecimal, share, stateNames, sumBy } from '@dms/domain/core';
 import { piecesOf } from '@dms/domain/pricing';
+import { entryNames, type EntryType } from '@dms/domain/receivables';
 import type { Row } from '../../../platform/database';
-import { entryNames, isUnderGst, supplyOf, type EntryType, type TaxLine, type WithLines } from '../../documents';
+import { correctedBill, isUnderGst, supplyOf, type TaxLine, type WithLines } from '../../documents';
 import type { Entry } from '../postings';
 import { goodsLedger, ledgers, stockItemName, taxLedger, type Book, type Ledger } from './ledgers';
 
 /** One line of an account, with what stands behind it. */
 export interface Posting {
-  entry: Omit<Entry, 'type'> & { type: EntryType };
+  entry: Entry;
   book: Book;
   partyLedger: string;
   document?: WithLines;
-  payment?: Pick<Row<'payments'>, 'mode' | 'reference'>;
-  /** The bills that its money or credit was set against. */
+  payment?: Pick<Row<'accountAdjustments'>, 'mode' | 'reference'>;
+  /** The bills that its money or credit was set against, or taken off again. */
   settles: { number: string; amount: number }[];
 }
 
@@ -26,6 +27,7 @@ const voucherTypes: Record<EntryType, Record<Book, string>> = {
   refund: { sales: 'Payment', purchases: 'Receipt' },
   opening: { sales: 'Journal', purchases: 'Journal' },
   writeOff: { sales: 'Journal', purchases: 'Journal' },
+  setOff: { sales: 'Journal', purchases: 'Journal' },
 };
 
 const tallyDate = (date: string) => date.replace(/-/g, '');
@@ -42,24 +44,24 @@ const leg = (name: string, sign: number, paise: number) => ({
 /** The other side of a voucher that has no goods. */
 export function counterLedger({ entry, book, document, payment }: Posting): Ledger {
   if (entry.type === 'opening') return ledgers.opening;
-  if (entry.type === 'writeOff') return ledgers.writeOff;
+  if (entry.type === 'writeOff') return book === 'sales' ? ledgers.writeOff : ledgers.writeBack;
   if (document) return book === 'sales' ? ledgers.claimsAllowed : ledgers.claimsReceived;
   return payment?.mode === 'cash' ? ledgers.cash : ledgers.bank;
 }
 
-function billReferences({ entry, document, settles }: Posting, sign: number) {
+function billReferences({ entry, document, settles }: Posting, sign: number, amount: number) {
   const reference = (BILLTYPE: string, paise: number, more = {}) => ({
     ...more,
     BILLTYPE,
     AMOUNT: formatDecimal(sign * paise),
   });
-  let left = Math.abs(entry.amount);
+  let left = amount;
   if (document?.bill) {
     const creditDays = daysBetween(document.date, document.bill.dueDate);
     return [reference('New Ref', left, { NAME: entry.number, BILLCREDITPERIOD: `${creditDays} Days` })];
   }
-  const references = settles.flatMap(({ number, amount }) => {
-    const taken = Math.min(left, amount);
+  const references = settles.flatMap(({ number, amount: moved }) => {
+    const taken = Math.min(left, Math.abs(moved));
     left -= taken;
     return taken > 0 ? reference('Agst Ref', taken, { NAME: number }) : [];
   });
@@ -97,7 +99,7 @@ function inventoryEntry(line: TaxLine, book: Book, sign: number, hasQuantity: bo
 function gstParticulars(document: WithLines, book: Book) {
   const { placeOfSupply, buyerGstin } = supplyOf(document);
   const party = book === 'sales' ? { ...document.buyer, gstin: buyerGstin } : document.seller;
-  const reference = book === 'sales' ? (document.original ?? document) : document;
+  const reference = book === 'sales' ? (correctedBill(document) ?? document) : document;
   return {
     REFERENCE: reference.number,
     REFERENCEDATE: tallyDate(reference.date),
@@ -117,14 +119,16 @@ export function voucherFor(posting: Posting) {
   const goods = goodsOf(posting);
   const type = voucherTypes[entry.type][book];
   const view = goods ? 'Invoice Voucher View' : 'Accounting Voucher View';
-  const buyerOwesMore = entry.amount === 0 ? entry.type !== 'creditNote' : entry.amount > 0;
+  const buyerOwesMore = entry.amount === 0 ? posting.document?.bill !== undefined : entry.amount > 0;
   const partySign = buyerOwesMore === (book === 'sales') ? -1 : 1;
-  const amount = Math.abs(entry.amount);
-  const party = {
-    ...leg(partyLedger, partySign, amount),
+  const isSetOff = entry.type === 'setOff';
+  const amount = isSetOff ? sumBy(posting.settles, (bill) => bill.amount) : Math.abs(entry.amount);
+  const partyLeg = (sign: number, settles: Posting['settles']) => ({
+    ...leg(partyLedger, sign, amount),
     ISPARTYLEDGER: 'Yes',
-    'BILLALLOCATIONS.LIST': billReferences(posting, partySign),
-  };
+    'BILLALLOCATIONS.LIST': billReferences({ ...posting, settles }, sign, amount),
+  });
+  const party = partyLeg(partySign, posting.settles);
   const remark = payment ? [payment.mode, payment.reference] : [posting.document?.credit?.note];
   const head = {
     '@REMOTEID': `dms-${entry.id}`,
@@ -137,11 +141,12 @@ export function voucherFor(posting: Posting) {
     VOUCHERNUMBER: entry.number,
     PARTYNAME: partyLedger,
     PARTYLEDGERNAME: partyLedger,
-    NARRATION: [`${entryNames[entry.type]} ${entry.number}`, ...remark].filter(Boolean).join(', '),
+    NARRATION: [`${entryNames[entry.type].en} ${entry.number}`, ...remark].filter(Boolean).join(', '),
     PERSISTEDVIEW: view,
     EFFECTIVEDATE: tallyDate(entry.date),
     ISINVOICE: goods ? 'Yes' : 'No',
   };
+  if (isSetOff) return { ...head, 'ALLLEDGERENTRIES.LIST': [party, partyLeg(-partySign, [])] };
   if (!goods)
     return { ...head, 'ALLLEDGERENTRIES.LIST': [party, leg(counterLedger(posting).name, -partySign, amount)] };
 

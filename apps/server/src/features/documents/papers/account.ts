@@ -1,46 +1,26 @@
-import { formatAmount, formatDate, formatRupees, found, sumBy, type Input } from '@dms/domain/core';
+import { formatAmount, formatDate, formatRupees, sumBy, type Input } from '@dms/domain/core';
 import type { documentRoutes } from '@dms/domain/documents';
-import type { PaymentMode } from '@dms/domain/receivables';
+import { entryNames, type PaymentMode } from '@dms/domain/receivables';
 import type { Reader } from '../../../platform/commands';
 import { total } from '../../../platform/database';
-import { actsAs, allowOnly, findParties, visibleTrade } from '../../access';
-import { findAccount } from '../../receivables';
-import { entryNames } from '../entries';
+import { findParties, type Parties } from '../../access';
+import { getPayment, visibleAccount } from '../../receivables';
 import { pdfOf, type Sheet } from '../pdf/sheet';
 import { drawTable } from '../pdf/table';
 import * as part from './parts';
 
 const modeNames: Record<PaymentMode, string> = { cash: 'Cash', bank: 'Bank transfer', cheque: 'Cheque', upi: 'UPI' };
 
-export async function receipt({ db, caller }: Reader, { id }: { id: string }) {
-  const payment = found(
-    await db
-      .selectFrom('payments')
-      .selectAll()
-      .where('id', '=', id)
-      .where(visibleTrade(caller, 'payments'))
-      .executeTakeFirst(),
-  );
-  const { seller, buyer } = await findParties(db, payment);
-  const bills = await db
-    .selectFrom('allocations')
-    .innerJoin('invoices', 'invoices.id', 'allocations.invoiceId')
-    .select(['invoices.number', 'invoices.date', 'invoices.amount', 'invoices.balance'])
-    .select(total('allocations.amount').as('settled'))
-    .where('allocations.sourceId', '=', id)
-    .groupBy('invoices.id')
-    .orderBy('invoices.date')
-    .orderBy('invoices.id')
-    .execute();
-  const settledBills = bills.filter(({ settled }) => settled > 0);
-  const settled = sumBy(settledBills, (bill) => bill.settled);
-  const takenBack = payment.amount - settled - payment.unapplied;
+export async function receipt(reader: Reader, { id }: { id: string }) {
+  const { seller, buyer, bills, ...payment } = await getPayment(reader, { id });
+  const isReversed = payment.reversalReason !== null;
+  const settled = sumBy(bills, (bill) => bill.settled);
 
   const draw = (sheet: Sheet) => {
     part.drawHead(sheet, {
       issuer: seller,
       title: 'Receipt',
-      subtitle: takenBack === payment.amount ? 'Reversed or refunded' : undefined,
+      subtitle: isReversed ? 'Reversed' : undefined,
       to: ['Received with thanks from', buyer],
       facts: [
         ['Number', payment.number, 'strong'],
@@ -49,7 +29,7 @@ export async function receipt({ db, caller }: Reader, { id }: { id: string }) {
         ['Reference', payment.reference],
       ],
     });
-    drawTable(sheet, settledBills, [
+    drawTable(sheet, bills, [
       { title: 'Set against', fills: true, cell: ({ number }) => number },
       { title: 'Bill date', cell: ({ date }) => formatDate(date) },
       { title: 'Bill amount', cell: ({ amount }) => formatAmount(amount) },
@@ -60,12 +40,16 @@ export async function receipt({ db, caller }: Reader, { id }: { id: string }) {
     sheet.band(
       part.words(sheet, [
         ...part.inWords(payment.amount),
-        part.aside(payment.mode === 'cheque' && 'Subject to the cheque clearing.'),
+        part.aside(
+          isReversed
+            ? `Reversed: ${payment.reversalReason}`
+            : payment.mode === 'cheque' && 'Subject to the cheque clearing.',
+        ),
       ]),
       part.facts(sheet, [
         ['Set against bills', settled < payment.amount && part.amountUnlessZero(settled)],
         ['Kept on account', part.amountUnlessZero(payment.unapplied)],
-        ['Reversed or refunded', part.amountUnlessZero(takenBack)],
+        ['Refunded', part.amountUnlessZero(payment.refunded)],
         ['Received', formatRupees(payment.amount), 'strong'],
       ]),
     );
@@ -78,11 +62,28 @@ export async function receipt({ db, caller }: Reader, { id }: { id: string }) {
 const asBalance = (paise: number) =>
   paise === 0 ? '0.00' : `${formatAmount(Math.abs(paise))} ${paise > 0 ? 'Dr' : 'Cr'}`;
 
-export async function statement({ db, caller, today }: Reader, input: Input<typeof documentRoutes.statement>) {
+/** A past period's statement names the parties as the last bill of its time did. */
+async function namedAsOf({ db, today }: Reader, parties: Parties, lastDay: string) {
+  if (lastDay >= today) return parties;
+  const lastBill = await db
+    .selectFrom('invoices')
+    .select(['seller', 'buyer'])
+    .where('buyerOrgId', '=', parties.buyerOrgId)
+    .where('sellerOrgId', '=', parties.sellerOrgId)
+    .where('date', '<=', lastDay)
+    .orderBy('date', 'desc')
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return lastBill ?? parties;
+}
+
+export async function statement(reader: Reader, input: Input<typeof documentRoutes.statement>) {
+  const { db, today } = reader;
   const { sellerOrgId, buyerOrgId, from = '', to = today } = input;
-  allowOnly(actsAs(caller, sellerOrgId) || actsAs(caller, buyerOrgId) || caller.role === 'admin');
-  await findAccount(db, { sellerOrgId, buyerOrgId });
-  const { seller, buyer } = await findParties(db, input);
+  await visibleAccount(reader, { sellerOrgId, buyerOrgId });
+  const parties = await findParties(db, input);
+  const { seller, buyer } = await namedAsOf(reader, parties, to);
   const account = db
     .selectFrom('accountEntries')
     .where('buyerOrgId', '=', buyerOrgId)
@@ -93,6 +94,7 @@ export async function statement({ db, caller, today }: Reader, input: Input<type
     .executeTakeFirstOrThrow();
   const entries = await account
     .select(['date', 'type', 'number', 'amount'])
+    .where('type', '!=', 'setOff')
     .where('date', '>=', from)
     .where('date', '<=', to)
     .orderBy('date')
@@ -102,7 +104,7 @@ export async function statement({ db, caller, today }: Reader, input: Input<type
   let closing = opening;
   const rows = [
     { date: firstDay, what: 'Brought forward', number: '', amount: 0, balance: opening },
-    ...entries.map((entry) => ({ ...entry, what: entryNames[entry.type], balance: (closing += entry.amount) })),
+    ...entries.map((entry) => ({ ...entry, what: entryNames[entry.type].en, balance: (closing += entry.amount) })),
   ];
   const debits = sumBy(entries, ({ amount }) => Math.max(0, amount));
   const credits = sumBy(entries, ({ amount }) => Math.max(0, -amount));
@@ -136,7 +138,7 @@ export async function statement({ db, caller, today }: Reader, input: Input<type
     sheet.skip(2 * part.GAP);
     // A past period's balance may have been paid since.
     const payable = to >= today ? closing : 0;
-    sheet.band(...part.howToPay(sheet, seller, payable, `STMT-${today}`), part.signedFor(sheet, seller));
+    sheet.band(...part.howToPay(sheet, parties.seller, payable, `STMT-${today}`), part.signedFor(sheet, seller));
   };
   return pdfOf(`Statement ${firstDay} to ${to}`, [{ caption: part.joined(['Statement', period, buyer.name]), draw }]);
 }

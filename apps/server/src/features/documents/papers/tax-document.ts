@@ -1,11 +1,11 @@
 import { formatAmount, formatCount, formatDate, formatPercent, formatRupees, sumBy } from '@dms/domain/core';
 import { amountOf, piecesOf, taxOf } from '@dms/domain/pricing';
-import type { CreditNoteReason } from '@dms/domain/receivables';
+import { creditNoteReasonNames } from '@dms/domain/receivables';
 import type { OrgRow } from '../../access';
-import { groupBy } from '../grouping';
+import { groupBy } from '../../receivables';
 import type { Paper, Sheet } from '../pdf/sheet';
 import { drawTable, type Column } from '../pdf/table';
-import { isUnderGst, sumValues, supplyOf, type FullDocument, type TaxLine } from '../tax-documents';
+import { correctedBill, isUnderGst, sumValues, supplyOf, type FullDocument, type TaxLine } from '../tax-documents';
 import * as part from './parts';
 
 export const copyNames = ['Original for recipient', 'Duplicate for transporter', 'Triplicate for supplier'];
@@ -16,13 +16,7 @@ const titles = {
   creditNote: 'Credit note',
   commercialCredit: 'Credit note',
   opening: 'Opening balance',
-};
-
-const grounds: Record<CreditNoteReason, string> = {
-  shortage: 'Short on delivery',
-  refused: 'Refused at delivery',
-  return: 'Goods returned',
-  claim: 'Scheme claim',
+  bounce: 'Refund owed back',
 };
 
 const MOST_BATCHES_ON_OWN_LINES = 4;
@@ -134,7 +128,8 @@ function drawIrn(sheet: Sheet, { irn, ackNo, ackDate }: NonNullable<FullDocument
 
 /** An invoice, bill of supply, debit note or credit note. `seller` is as it stands today. */
 export function taxDocumentPaper(document: FullDocument, seller: OrgRow, copyName?: string): Paper {
-  const { kind, number, bill, credit, original, lines, irn } = document;
+  const { kind, number, bill, credit, lines, irn } = document;
+  const original = correctedBill(document);
   const title = kind === 'sale' && isExempt(document) ? 'Bill of supply' : titles[kind];
   const draw = (sheet: Sheet) => {
     part.drawHead(sheet, {
@@ -148,7 +143,7 @@ export function taxDocumentPaper(document: FullDocument, seller: OrgRow, copyNam
         ['Date', formatDate(document.date)],
         ['Due by', bill && formatDate(bill.dueDate)],
         ['Against invoice', original && `${original.number} of ${formatDate(original.date)}`],
-        ['Reason', credit && grounds[credit.reason]],
+        ['Reason', credit && creditNoteReasonNames[credit.reason].en],
         ['Place of supply', isUnderGst(document) && part.stateLabel(supplyOf(document).placeOfSupply)],
         ['Reverse charge', isUnderGst(document) && 'No'],
         ...part.transportFacts(document.transport),

@@ -3,7 +3,7 @@ import { piecesOf } from '@dms/domain/pricing';
 import { UNNAMED_BATCH } from '@dms/domain/stock';
 import type { Reader } from '../../../platform/commands';
 import { findOrg, visibleTrade } from '../../access';
-import { groupBy } from '../grouping';
+import { groupBy } from '../../receivables';
 import { pdfOf, type Sheet } from '../pdf/sheet';
 import { drawTable } from '../pdf/table';
 import { visibleDocument, visibleDocuments, type TaxDocument, type TaxLine } from '../tax-documents';
