@@ -124,10 +124,33 @@ describe('a session', () => {
     const sessions = () => world.services.database.reader.selectFrom('sessions').select('id').execute();
     const before = await sessions();
 
-    expect(await authenticate(on('2027-05-09'), busy.token)).toBeDefined();
-    expect(await authenticate(on('2027-06-01'), busy.token)).toBeDefined();
-    expect(await authenticate(on('2027-06-01'), idle.token)).toBeUndefined();
+    expect(await authenticate(on('2027-05-09'), busy.token)).toMatchObject({ userId: busy.userId });
+    expect(await authenticate(on('2027-06-01'), busy.token)).toMatchObject({ userId: busy.userId });
+    expect(await authenticate(on('2027-06-01'), idle.token)).toMatchObject({ code: 'notSignedIn' });
     await runDueJobs(on('2027-06-01'), accounts.jobs!);
     expect(await sessions()).toHaveLength(before.length - 1);
+  });
+
+  it('ends after 180 days however much it is used', async () => {
+    const { services, retailer } = await openWorld({ at: '2027-01-01T10:00:00Z' });
+    const after = (days: number) =>
+      authenticate({ ...services, clock: () => new Date(Date.UTC(2027, 0, 1 + days, 10)) }, retailer.token);
+    for (let days = 7; days < 170; days += 7) expect(await after(days)).toMatchObject({ userId: retailer.userId });
+    expect(await after(180)).toMatchObject({ code: 'notSignedIn' });
+  });
+
+  it('is listed to its user, and says that it was revoked once the password is changed elsewhere', async () => {
+    const world = await openWorld();
+    const other = await world.signIn('retailer');
+    expect((await other.call(sessionRoutes.list, {})).items.map(({ current }) => current).sort()).toEqual([
+      false,
+      true,
+    ]);
+    await other.call(sessionRoutes.changePassword, { current: PASSWORD, next: 'another-password' });
+    await expect(world.retailer.call(sessionRoutes.me, {})).rejects.toMatchObject({
+      status: 401,
+      code: 'sessionRevoked',
+    });
+    expect((await other.call(sessionRoutes.list, {})).items).toMatchObject([{ current: true }]);
   });
 });

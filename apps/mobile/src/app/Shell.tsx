@@ -1,10 +1,18 @@
-import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationState, useRoute } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import app from '../../app.json';
 import { inLanguage, useLanguage, useMe, useSession } from '../platform';
+import { InViewContext } from '../platform/navigation/inView';
 import { navigationRef, OpenScreensContext } from '../platform/navigation/navigate';
 import { useColors, useIsDark, useIsWide } from '../ui';
 import { features } from './features';
@@ -27,7 +35,7 @@ function Page({ children }: { children: ReactNode }) {
   );
   return (
     <View role="main" style={styles.fill}>
-      {near && children}
+      <InViewContext value={useIsFocused()}>{near && children}</InViewContext>
     </View>
   );
 }

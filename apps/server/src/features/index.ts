@@ -20,6 +20,7 @@ import { orders } from './orders';
 import { receivables } from './receivables';
 import { reports } from './reports';
 import { returns } from './returns';
+import { schemeResults } from './scheme-results';
 import { schemes } from './schemes';
 import { sheets } from './sheets';
 import { stock } from './stock';
@@ -47,6 +48,7 @@ const audited = [
   receivables,
   reports,
   returns,
+  schemeResults,
   schemes,
   stock,
   uploads,

@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { newPassword } from '@dms/domain/accounts';
@@ -6,6 +7,16 @@ import { accept, because, field } from '@dms/domain/core';
 import * as z from 'zod';
 
 const file = z.string().refine(existsSync, because('There is no such file', 'ऐसी कोई फ़ाइल नहीं है'));
+
+const wholeNumber = (least: number, most: number) => z.coerce.number().int().min(least).max(most);
+const port = wholeNumber(0, 65_535);
+
+const postgresUrl = z
+  .string()
+  .refine(
+    (url) => /^postgres(ql)?:\/\//.test(url) && URL.canParse(url),
+    because('Expected postgres://user:password@host/database', 'postgres://user:password@host/database होना चाहिए'),
+  );
 
 const variablesSchema = z.object({
   DMS_TLS_CERT: file.optional(),
@@ -17,12 +28,18 @@ const variablesSchema = z.object({
     .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])))
     .optional(),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: port.default(3000),
   DMS_DATA_DIR: z.string().default('data'),
-  DATABASE_URL: z
-    .string()
-    .regex(/^postgres(ql)?:\/\//)
-    .optional(),
+  DATABASE_URL: postgresUrl.optional(),
+  DMS_S3_BUCKET: z.string().optional(),
+  DMS_S3_ACCESS_KEY: z.string().optional(),
+  DMS_S3_SECRET_KEY: z.string().optional(),
+  DMS_S3_ENDPOINT: z.url({ protocol: /^https?$/ }).optional(),
+  DMS_S3_REGION: z.string().default('ap-south-1'),
+  DMS_PROCESSES: wholeNumber(1, 64).default(Math.min(availableParallelism(), 4)),
+  DMS_REQUESTS_PER_MINUTE: wholeNumber(10, 1e9).default(600_000),
+  DMS_METRICS_PORT: port.min(1).optional(),
+  DMS_METRICS_HOST: z.string().default('127.0.0.1'),
   DMS_WEB_DIR: z.string().default(fileURLToPath(new URL('../apps/mobile/dist/web', import.meta.url))),
   DMS_ADMIN_PASSWORD: newPassword.optional(),
   DMS_COMPANY_NAME: field.name.optional(),
@@ -36,6 +53,15 @@ const environment = variablesSchema
   .refine(
     (env) => !env.DMS_TLS_CERT === !env.DMS_TLS_KEY,
     because('Set DMS_TLS_CERT and DMS_TLS_KEY together', 'DMS_TLS_CERT और DMS_TLS_KEY साथ में सेट करें'),
+  )
+  .refine(
+    (env) =>
+      new Set([env.DMS_S3_BUCKET, env.DMS_S3_ACCESS_KEY, env.DMS_S3_SECRET_KEY].map(Boolean)).size === 1 &&
+      (env.DMS_S3_BUCKET || !env.DMS_S3_ENDPOINT),
+    because(
+      'Set DMS_S3_BUCKET, DMS_S3_ACCESS_KEY and DMS_S3_SECRET_KEY together',
+      'DMS_S3_BUCKET, DMS_S3_ACCESS_KEY और DMS_S3_SECRET_KEY साथ में सेट करें',
+    ),
   )
   .refine(
     (env) => isLoopback(env.HOST) || env.DMS_TLS_CERT || env.DMS_TRUST_PROXY,
@@ -55,6 +81,17 @@ export function readSettings(variables: Record<string, string | undefined>) {
     trustedProxies: env.DMS_TRUST_PROXY,
     dataDir: resolve(env.DMS_DATA_DIR),
     databaseUrl: env.DATABASE_URL,
+    bucket: env.DMS_S3_BUCKET
+      ? {
+          name: env.DMS_S3_BUCKET,
+          endpoint: env.DMS_S3_ENDPOINT,
+          region: env.DMS_S3_REGION,
+          credentials: { accessKeyId: env.DMS_S3_ACCESS_KEY ?? '', secretAccessKey: env.DMS_S3_SECRET_KEY ?? '' },
+        }
+      : undefined,
+    processes: env.DMS_PROCESSES,
+    requestsPerMinute: env.DMS_REQUESTS_PER_MINUTE,
+    metrics: env.DMS_METRICS_PORT ? { host: env.DMS_METRICS_HOST, port: env.DMS_METRICS_PORT } : undefined,
     webDir: resolve(env.DMS_WEB_DIR),
     logLevel: env.DMS_LOG_LEVEL,
     firstRun: {

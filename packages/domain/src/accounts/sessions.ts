@@ -46,6 +46,16 @@ export const sessionRoutes = {
     input: noInput,
     output: done,
   }),
+  list: route({
+    method: 'GET',
+    path: '/sessions',
+    summary: 'Where you are signed in, newest first. Changing your password ends the others',
+    roles: who.everyone,
+    openBefore: 'kyc',
+    input: noInput,
+    output: z.object({ items: z.array(z.object({ device: z.string(), createdAt: z.string(), current: z.boolean() })) }),
+    topics: ['me'],
+  }),
   me: route({
     method: 'GET',
     path: '/me',

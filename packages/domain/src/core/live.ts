@@ -34,6 +34,8 @@ export const notificationKinds = [
   'partner',
   'user',
   'proposal',
+  /** The seller at which the reader's account changed. */
+  'account',
   'invoice',
   'payment',
   'paymentReport',
@@ -47,8 +49,10 @@ export type NotificationKind = (typeof notificationKinds)[number];
 
 export const LIVE_PATH = '/live';
 
-/** The close code of a socket whose session has ended. */
+/** The close code of a socket whose session has ended. The reason is the refusal's code. */
 export const SOCKET_SIGNED_OUT = 4401;
+/** The close code of a socket past the limit for a user or a server. */
+export const SOCKET_TOO_MANY = 4429;
 
 /** A socket's first message. The token travels here because addresses end up in logs. */
 export const socketGreeting = z.object({ token: z.string().max(200), language: z.enum(languages).default('en') });

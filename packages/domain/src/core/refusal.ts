@@ -1,3 +1,4 @@
+import { formatCount } from './figures';
 import { phrase, type Language, type Phrase } from './phrase';
 
 export type RefusalStatus = 400 | 401 | 403 | 404 | 409 | 413 | 429 | 503;
@@ -69,6 +70,8 @@ export const refuse = {
   }),
   ...refusals(401, {
     notSignedIn: () => phrase('Your session has ended. Sign in again', 'आपका सत्र समाप्त हो गया। फिर से साइन इन करें'),
+    /** The device must forget all that it holds. */
+    sessionRevoked: () => phrase('You were signed out. Sign in again', 'आपको साइन आउट कर दिया गया। फिर से साइन इन करें'),
   }),
   ...refusals(403, {
     notAllowed: () => phrase('Not allowed', 'अनुमति नहीं है'),
@@ -82,6 +85,22 @@ export const refuse = {
     stockChanged: () => phrase('Stock changed, review quantities', 'स्टॉक बदल गया है, मात्रा जाँचें'),
   }),
   ...refusals(413, { tooLarge: () => phrase('The request is too large', 'अनुरोध बहुत बड़ा है') }),
+  ...refusals(429, {
+    tooFast: (perMinute: number) =>
+      phrase(
+        `The limit is ${formatCount(perMinute)} requests a minute`,
+        `सीमा एक मिनट में ${formatCount(perMinute)} अनुरोधों की है`,
+      ),
+  }),
+  ...refusals(503, {
+    unavailable: () =>
+      phrase(
+        'The server cannot reach its database. Try again soon',
+        'सर्वर अपने डेटाबेस तक नहीं पहुँच पा रहा। थोड़ी देर में फिर कोशिश करें',
+      ),
+    diskFull: () =>
+      phrase("The server's disk is full. Tell your company admin", 'सर्वर की डिस्क भर गई है। अपने कंपनी एडमिन को बताएँ'),
+  }),
 };
 
 /** A missing record and someone else's record get the same answer. */

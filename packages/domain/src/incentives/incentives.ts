@@ -94,6 +94,7 @@ export const incentiveRoutes = {
   approve: route({
     ...byAdmin,
     path: '/incentives/:id/approve',
+    deed: phrase('Approved an incentive', 'प्रोत्साहन स्वीकृत किया'),
     summary: 'Approve and freeze an incentive whose month has ended. One below zero carries into the open month',
     input: noInput,
     output: incentiveDetail,
@@ -101,6 +102,7 @@ export const incentiveRoutes = {
   pay: route({
     ...byAdmin,
     path: '/incentives/:id/pay',
+    deed: phrase('Paid an incentive', 'प्रोत्साहन का भुगतान किया'),
     summary: 'Record the payout of an approved incentive',
     input: payout,
     output: incentiveDetail,
@@ -108,6 +110,7 @@ export const incentiveRoutes = {
   approveMonth: route({
     ...byAdmin,
     path: '/incentive-approvals',
+    deed: phrase("Approved a month's incentives", 'महीने के प्रोत्साहन स्वीकृत किए'),
     summary: "Approve the next part of a month's incentives",
     input: z.object({ period: field.period }),
     output: partDone,
@@ -115,6 +118,7 @@ export const incentiveRoutes = {
   payMonth: route({
     ...byAdmin,
     path: '/incentive-payouts',
+    deed: phrase("Paid a month's incentives", 'महीने के प्रोत्साहनों का भुगतान किया'),
     summary: "Record the payout of the next part of a month's approved incentives, under one reference",
     input: payout.extend({ period: field.period }),
     output: partDone,

@@ -139,18 +139,21 @@ export const kycRoutes = {
   approve: route({
     ...reviewing,
     path: '/kyc/:orgId/approve',
+    deed: phrase('Approved KYC', 'KYC स्वीकृत किया'),
     summary: "Approve a submitted record. Its name, GSTIN and address become the partner's",
     input: decision,
   }),
   reject: route({
     ...reviewing,
     path: '/kyc/:orgId/reject',
+    deed: phrase('Rejected KYC', 'KYC अस्वीकार किया'),
     summary: 'Reject a submitted record, or withdraw an approval, naming the documents to replace',
     input: decision.extend({ rejectedDocIds: z.array(field.id).max(MAX_KYC_DOCUMENTS).default([]) }),
   }),
   verifyOnPaper: route({
     ...reviewing,
     path: '/kyc/:orgId/verify-on-paper',
+    deed: phrase('Verified KYC on paper', 'काग़ज़ पर KYC सत्यापित किया'),
     summary: 'Record a partner as already verified on paper',
     input: decision,
   }),

@@ -18,6 +18,7 @@ const destinations: Record<NotificationKind, (id: string, me: Me) => Destination
   partner: (id) => ['Partner', { id }],
   user: (id) => ['User', { id }],
   proposal: (id) => ['Proposal', { id }],
+  account: (sellerOrgId, me) => ['Account', { sellerOrgId, buyerOrgId: me.orgId }],
   invoice: (id) => ['Invoice', { id }],
   payment: (id) => ['Payment', { id }],
   paymentReport: (id) => ['PaymentReport', { id }],

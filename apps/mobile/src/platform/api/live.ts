@@ -9,11 +9,12 @@ import {
 import { useEffect, useEffectEvent } from 'react';
 import { refetchAll, refetchTopics } from './cache';
 import { serverAddress } from './serverAddress';
-import { currentToken, endSession } from './session';
+import { endRefusedSession } from './session';
 
 export type LiveNotification = Extract<LiveMessage, { type: 'notification' }>;
 
-const COALESCE_MS = 250;
+/** A busy network sends hints without pause. The first is followed at once, and later ones after a rest. */
+const REST_MS = 700;
 const MAX_BACKOFF_MS = 30_000;
 const listeners = new Set<(notification: LiveNotification) => void>();
 
@@ -22,8 +23,20 @@ export function followChanges(token: string, language: Language): () => void {
   let socket: WebSocket;
   let failures = 0;
   let reconnect: ReturnType<typeof setTimeout> | undefined;
-  let flush: ReturnType<typeof setTimeout> | undefined;
+  let isRefetching = false;
   let changed = new Set<Topic>();
+
+  // Waiting for each round matters on a slow link, where a new round would cancel the last before it had arrived.
+  async function refetchChanged() {
+    isRefetching = true;
+    while (changed.size > 0) {
+      const topics = changed;
+      changed = new Set();
+      await refetchTopics(topics);
+      await new Promise((resolve) => setTimeout(resolve, REST_MS));
+    }
+    isRefetching = false;
+  }
 
   function receive(message: LiveMessage) {
     if (message.type === 'notification') return listeners.forEach((listener) => listener(message));
@@ -33,11 +46,7 @@ export function followChanges(token: string, language: Language): () => void {
       return void refetchAll();
     }
     for (const topic of message.topics) changed.add(topic);
-    flush ??= setTimeout(() => {
-      void refetchTopics(changed);
-      changed = new Set();
-      flush = undefined;
-    }, COALESCE_MS);
+    if (!isRefetching) void refetchChanged();
   }
 
   function connect() {
@@ -46,8 +55,8 @@ export function followChanges(token: string, language: Language): () => void {
     socket.onmessage = ({ data }) => receive(JSON.parse(String(data)) as LiveMessage);
     // A close follows every error.
     socket.onerror = () => undefined;
-    socket.onclose = ({ code }) => {
-      if (code === SOCKET_SIGNED_OUT) return token === currentToken() ? endSession('expired') : undefined;
+    socket.onclose = ({ code, reason }) => {
+      if (code === SOCKET_SIGNED_OUT) return endRefusedSession(token, reason);
       // Jitter keeps every phone from returning at once after a restart.
       reconnect = setTimeout(connect, Math.min(MAX_BACKOFF_MS, 1_000 * 2 ** failures++) * (0.5 + Math.random() / 2));
     };
@@ -56,7 +65,7 @@ export function followChanges(token: string, language: Language): () => void {
   connect();
   return () => {
     clearTimeout(reconnect);
-    clearTimeout(flush);
+    changed.clear();
     socket.onclose = socket.onmessage = null;
     socket.close();
   };

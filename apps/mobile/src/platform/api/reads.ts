@@ -1,7 +1,8 @@
 import { addressOf, limits, type Output, type Page, type Request, type Route } from '@dms/domain/core';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useContext, useMemo } from 'react';
 import type * as z from 'zod';
+import { InViewContext } from '../navigation/inView';
 import { KEPT_FOR_MS } from './cache';
 import { call } from './call';
 
@@ -38,6 +39,7 @@ function optionsOf<R extends Route>(shape: string, route: R, request: Request<R>
 export function useRead<R extends Route>(route: R, request: Request<R>, options: ReadOptions = {}) {
   return useQuery<Output<R>>({
     ...optionsOf('one', route, request, options),
+    subscribed: useContext(InViewContext),
     queryFn: ({ signal }) => call(route, request, { signal, refetch: false }),
   });
 }
@@ -53,6 +55,7 @@ export const requestWith = <R extends Route>(request: Request<R> | undefined, mo
 export function usePages<R extends ListRoute>(route: R, request: Request<R>, options: ReadOptions = {}) {
   const query = useInfiniteQuery({
     ...optionsOf('pages', route, request, options),
+    subscribed: useContext(InViewContext),
     initialPageParam: undefined as string | undefined,
     queryFn: ({ pageParam, signal }): Promise<Output<R>> => call(route, { ...request, cursor: pageParam }, { signal }),
     getNextPageParam: (page: Output<R>) => page.nextCursor ?? undefined,

@@ -16,7 +16,9 @@ function restore(): Session | null {
   return token && user ? { token, user: JSON.parse(user) as Me } : null;
 }
 
-export const useSession = create<{ session: Session | null; ended?: 'signedOut' | 'expired' }>(() => ({
+type Ending = 'signedOut' | 'expired' | 'revoked';
+
+export const useSession = create<{ session: Session | null; ended?: Ending }>(() => ({
   session: restore(),
 }));
 
@@ -38,12 +40,17 @@ export function updateUser(user: Me) {
 }
 
 /** Drafts outlive an expired session, until someone else signs in. */
-export function endSession(ended: 'signedOut' | 'expired') {
+export function endSession(ended: Ending) {
   tokenVault.write(null);
   deviceShelf.removeItem('user');
   useSession.setState({ session: null, ended });
   wipeCache();
-  if (ended === 'signedOut') wipeDrafts();
+  if (ended !== 'expired') wipeDrafts();
+}
+
+/** A late refusal of an earlier session must not end the present one. */
+export function endRefusedSession(token: string, code: string) {
+  if (token === currentToken()) endSession(code === 'sessionRevoked' ? 'revoked' : 'expired');
 }
 
 export const MeContext = createContext<Me | null>(null);

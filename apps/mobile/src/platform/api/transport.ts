@@ -3,7 +3,7 @@ import { useCommonText } from '../i18n/common';
 import { currentLanguage } from '../i18n/language';
 import { ApiError } from './errors';
 import { serverAddress } from './serverAddress';
-import { currentToken, endSession } from './session';
+import { currentToken, endRefusedSession } from './session';
 
 const TIMEOUT_MS = 15_000;
 /** Files cross weak networks slowly. */
@@ -46,8 +46,9 @@ export async function exchange<Result>(
       headers: { 'Accept-Language': currentLanguage(), ...(token && { Authorization: `Bearer ${token}` }), ...headers },
     });
     if (response.ok) return await read(response);
-    if (response.status === 401 && token && token === currentToken()) endSession('expired');
-    throw await errorOf(response, unanswered);
+    const error = await errorOf(response, unanswered);
+    if (error.status === 401 && token) endRefusedSession(token, error.code);
+    throw error;
   } catch (error) {
     if (error instanceof ApiError) throw error;
     throw new ApiError(0, { code: controller.signal.aborted ? 'timeout' : 'unreachable', message: unanswered });

@@ -42,6 +42,8 @@ export const useCommonText = defineStrings('common', {
   status: ['Status', 'स्थिति'],
   to: ['To', 'तक'],
   total: ['Total', 'कुल'],
+  taxNote: ['{{subtotal}} + {{tax}} tax', '{{subtotal}} + {{tax}} कर'],
+  plusFree: ['{{qty}} + {{free}} free', '{{qty}} + {{free}} मुफ़्त'],
   offline: ["You're offline", 'आप ऑफ़लाइन हैं'],
   couldNotLoad: ["Couldn't load", 'लोड नहीं हो सका'],
   notAllowed: ['Not allowed', 'अनुमति नहीं है'],

@@ -11,14 +11,13 @@ import { getUser, listUsers } from './read-users';
 import { issueNewPassword } from './reset-password';
 import { changeCreditTerms, createOrg, moveOrg, updateOrg } from './save-org';
 import { createUser, updateUser } from './save-user';
-import { clearExpiredSessions, signOut } from './sessions';
+import { clearExpiredSessions, listSessions, signOut } from './sessions';
 import { signIn } from './sign-in';
 import { listTerritories } from './territories';
 import { clearOldAttempts } from './throttle';
-import { partnersExport } from './partners-export';
 
 export { findCompany, foundCompany } from './company';
-export { hashPassword, makeUpPassword } from './passwords';
+export { hashMadeUpPassword, hashPassword, makeUpPassword } from './passwords';
 export { listOrgs } from './read-orgs';
 export { resetPassword } from './reset-password';
 export { announceOrg, createOrg, lockOrg } from './save-org';
@@ -29,6 +28,7 @@ export const accounts: Feature = {
     action(sessionRoutes.signIn, signIn),
     command(sessionRoutes.signOut, signOut),
     query(sessionRoutes.me, ({ db, caller }) => findMe(db, caller.userId)),
+    query(sessionRoutes.list, listSessions),
     changePassword,
 
     command(orgRoutes.setUpCompany, setUpCompany),
@@ -56,8 +56,8 @@ export const accounts: Feature = {
   ],
   checks: [
     never(
-      'A deactivated user has no session',
-      'select "userId" from sessions join users on users.id = "userId" where not users.active',
+      'A deactivated user has no live session',
+      'select "userId" from sessions join users on users.id = "userId" where not users.active and not revoked',
     ),
   ],
   jobs: [
@@ -65,5 +65,5 @@ export const accounts: Feature = {
     { name: 'clear old password attempts', every: 'hour', run: clearOldAttempts },
   ],
   tasks: [findTraces],
-  listExports: [...accountExports, partnersExport],
+  listExports: accountExports,
 };

@@ -8,7 +8,7 @@ import { openSession } from './sessions';
 import { throttled } from './throttle';
 
 export async function signIn(
-  { services, caller, address = '' }: Call,
+  { services, caller, address = '', userAgent }: Call,
   { login, password }: Input<typeof sessionRoutes.signIn>,
 ) {
   const holder = await findBySignInName(services.database.reader, login);
@@ -23,6 +23,6 @@ export async function signIn(
     const { active, passwordHash } = await lockUser(tx, user.id);
     if (!active || passwordHash !== user.passwordHash) throw sessionRefusals.accountNotFound();
     audit(tx, 'POST /sessions', {});
-    return { token: await openSession(tx, user.id), user: await findMe(tx.db, user.id) };
+    return { token: await openSession(tx, user.id, userAgent), user: await findMe(tx.db, user.id) };
   });
 }

@@ -8,7 +8,7 @@ import { listSales, readTrend } from './sales-report';
 
 export { inLargePages, pageByRank } from './ranking';
 export { overdueOnAccount } from './standing';
-export { salesParts } from './totals';
+export { salesParts, summedFigures } from './totals';
 
 export const reports: Feature = {
   endpoints: [

@@ -14,6 +14,7 @@ export interface Call {
   /** The file of an upload route. */
   bytes?: Buffer;
   address?: string;
+  userAgent?: string;
 }
 
 export interface Endpoint<R extends Route = Route> {

@@ -44,6 +44,20 @@ export class ValueList {
 
 export const quoted = (name: string): string => `"${name}"`;
 
+const OUTAGE = /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|08|57P|53300|SQLITE_BUSY)/;
+
+/** The database is down, restarting or overrun. The PostgreSQL driver gives a lost connection no code. */
+export function isOutage(error: unknown): boolean {
+  const { code, message } = error as { code?: string; message?: string };
+  return (
+    OUTAGE.test(String(code)) ||
+    /^(Connection terminated|timeout exceeded when|Client has encountered)/.test(String(message))
+  );
+}
+
+export const isDiskFull = (error: unknown): boolean =>
+  ['SQLITE_FULL', '53100', 'ENOSPC', 'EDQUOT'].includes(String((error as { code?: string }).code));
+
 export function isUniqueViolation(error: unknown): boolean {
   const { code } = error as { code?: string };
   return code === '23505' || code === 'SQLITE_CONSTRAINT_UNIQUE' || code === 'SQLITE_CONSTRAINT_PRIMARYKEY';

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import type { Database } from './engine';
 
 export type { Db, NewRow, Row, TableName } from './db';
-export { isUniqueViolation, type Database } from './engine';
+export { isDiskFull, isOutage, isUniqueViolation, type Database } from './engine';
 export { anyOf, matches, total } from './expressions';
 export { migrate, NewerDatabaseError } from './migrate';
 export { pageBy, pageFrom, readCursor } from './paging';

@@ -1,16 +1,23 @@
 import { readFileSync } from 'node:fs';
 import { API_PREFIX } from '@dms/domain/core';
 import helmet from '@fastify/helmet';
-import Fastify, { LogController, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Endpoint, Services } from '../commands';
 import { serveSockets } from '../live/sockets';
+import { openLog } from '../log';
+import type { Meters } from '../metrics';
 import type { Settings } from '../settings';
 import { serveEndpoints, type Authenticate } from './endpoints';
 import { answerError } from './errors';
+import { observe } from './observe';
 import { openApiDocument } from './openapi';
+import { rateLimits } from './rate-limits';
 import { serveWebApp } from './web-app';
 
 const MAX_JSON_BYTES = 2 * 1024 * 1024;
+/** The largest upload, over a weak signal. */
+const REQUEST_ARRIVES_WITHIN_MS = 5 * 60_000;
+const FINISH_WITHIN_MS = 25_000;
 
 // React Native for the web writes its styles inline. Uploads are fetched with the token and shown from blobs.
 const contentPolicy = {
@@ -31,30 +38,51 @@ interface Parts {
   services: Services;
   endpoints: Endpoint[];
   authenticate: Authenticate;
+  meters?: Meters;
 }
 
-export async function createApp({ settings, services, endpoints, authenticate }: Parts): Promise<FastifyInstance> {
+/** Requests in flight finish, and each connection closes as it falls idle. One that takes too long is cut. */
+function finishRequestsOnClose(app: FastifyInstance): void {
+  app.addHook('preClose', (done) => {
+    const sweep = setInterval(() => app.server.closeIdleConnections(), 50).unref();
+    const deadline = setTimeout(() => app.server.closeAllConnections(), FINISH_WITHIN_MS).unref();
+    app.server.once('close', () => [sweep, deadline].forEach(clearTimeout));
+    done();
+  });
+}
+
+export async function createApp({
+  settings,
+  services,
+  endpoints,
+  authenticate,
+  meters,
+}: Parts): Promise<FastifyInstance> {
   const { tls } = settings;
   const app = Fastify({
     https: tls ? { cert: readFileSync(tls.certFile), key: readFileSync(tls.keyFile) } : null,
     trustProxy: settings.trustedProxies ?? false,
-    logger: { level: settings.logLevel },
+    loggerInstance: openLog(settings) as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: REQUEST_ARRIVES_WITHIN_MS,
     frameworkErrors: answerError,
   });
   app.setErrorHandler(answerError);
   await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: contentPolicy } });
 
+  observe(app, services.database, meters);
+  finishRequestsOnClose(app);
+
   let document: object | undefined;
-  app.get(`${API_PREFIX}/health`, async () => ({ status: 'ok' }));
   app.get(
     `${API_PREFIX}/openapi.json`,
     async () => (document ??= openApiDocument(endpoints.map(({ route }) => route))),
   );
 
-  await serveSockets(app, services.database, authenticate);
-  await serveEndpoints(app, services, authenticate, endpoints);
+  const gate = { services, authenticate, limits: rateLimits(settings.requestsPerMinute) };
+  await serveSockets(app, gate, meters);
+  await serveEndpoints(app, gate, endpoints);
   await serveWebApp(app, settings.webDir);
   return app;
 }

@@ -1,4 +1,11 @@
-import { SOCKET_SIGNED_OUT, type Language, type LiveMessage, type Topic } from '@dms/domain/core';
+import {
+  Refusal,
+  SOCKET_SIGNED_OUT,
+  SOCKET_TOO_MANY,
+  type Language,
+  type LiveMessage,
+  type Topic,
+} from '@dms/domain/core';
 import type { WebSocket } from 'ws';
 import type { Caller } from '../commands/context';
 import type { Database } from '../database';
@@ -7,11 +14,15 @@ import { channelsOf, type Change, type Channel } from './changes';
 export interface Listener {
   socket: WebSocket;
   language: Language;
-  identify: () => Promise<Caller | undefined>;
+  identify: () => Promise<Caller | Refusal>;
 }
 
 /** A client this far behind is dropped. It reads everything again when it reconnects. */
 const MAX_UNSENT_BYTES = 256 * 1024;
+export const SOCKETS_PER_USER = 50;
+
+/** A seller's stock moves with every order, and each hint sends all its buyers who are looking back to the catalog. */
+const AVAILABILITY_REST_MS = 3_000;
 
 function send({ socket }: Listener, message: LiveMessage): void {
   if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
@@ -22,6 +33,8 @@ function send({ socket }: Listener, message: LiveMessage): void {
 export class Hub {
   private readonly byChannel = new Map<Channel, Set<Listener>>();
   private readonly joined = new Map<Listener, Channel[]>();
+  /** Channels that have just heard of availability, and whether it has changed again since. */
+  private readonly resting = new Map<Channel, boolean>();
   private following: ReturnType<Database['follow']> | undefined;
   private delivering = Promise.resolve();
 
@@ -41,8 +54,10 @@ export class Hub {
   async authorize(listener: Listener): Promise<boolean> {
     const caller = await listener.identify();
     this.leave(listener);
-    if (!caller) listener.socket.close(SOCKET_SIGNED_OUT);
-    if (!caller || listener.socket.readyState !== listener.socket.OPEN) return false;
+    const { socket } = listener;
+    if (caller instanceof Refusal) socket.close(SOCKET_SIGNED_OUT, caller.code);
+    else if (this.on([`user:${caller.userId}`]).length >= SOCKETS_PER_USER) socket.close(SOCKET_TOO_MANY);
+    if (caller instanceof Refusal || socket.readyState !== socket.OPEN) return false;
     const channels = channelsOf(caller);
     this.joined.set(listener, channels);
     for (const channel of channels)
@@ -57,10 +72,12 @@ export class Hub {
     await this.delivering;
   }
 
+  private queue(changes: Change[]): void {
+    this.delivering = this.delivering.then(() => this.deliver(changes)).catch(this.onError);
+  }
+
   private startFollowing() {
-    const queue = (payloads: unknown[]) => {
-      this.delivering = this.delivering.then(() => this.deliver(payloads.flat() as Change[])).catch(this.onError);
-    };
+    const queue = (payloads: unknown[]) => this.queue(payloads.flat() as Change[]);
     return this.database.follow(queue, this.onError).catch((error: unknown) => {
       this.following = undefined;
       throw error;
@@ -79,13 +96,30 @@ export class Hub {
     return [...channels].flatMap((channel) => [...(this.byChannel.get(channel) ?? [])]);
   }
 
+  /** False if the channel is already resting. It then hears once, when the rest ends. */
+  private startRest(channel: Channel): boolean {
+    const isResting = this.resting.has(channel);
+    this.resting.set(channel, isResting);
+    if (isResting) return false;
+    setTimeout(() => {
+      const hasChanged = this.resting.get(channel);
+      this.resting.delete(channel);
+      if (hasChanged) this.queue([{ topic: 'availability', channels: [channel] }]);
+    }, AVAILABILITY_REST_MS).unref();
+    return true;
+  }
+
   private async deliver(changes: Change[]): Promise<void> {
     const stale = new Map<Listener, Topic[]>();
     const hint = (listener: Listener, topic: Topic) => stale.set(listener, [...(stale.get(listener) ?? []), topic]);
 
     // Rights come first, so that nothing committed after a revocation reaches the revoked.
     const suspects = new Set(changes.flatMap((change) => ('reauthorize' in change ? this.on(change.reauthorize) : [])));
-    for (const listener of suspects) if (await this.authorize(listener)) hint(listener, 'me');
+    for (const listener of suspects) {
+      // A socket whose rights cannot be read is dropped, rather than left with the old ones.
+      const isKnown = await this.authorize(listener).catch(() => listener.socket.terminate());
+      if (isKnown) hint(listener, 'me');
+    }
 
     const channelsByTopic = new Map<Topic, Set<Channel>>();
     for (const change of changes) {
@@ -109,6 +143,8 @@ export class Hub {
         }
       }
     }
+    const availability = channelsByTopic.get('availability');
+    for (const channel of availability ?? []) if (!this.startRest(channel)) availability?.delete(channel);
     for (const [topic, channels] of channelsByTopic) for (const listener of this.on(channels)) hint(listener, topic);
     for (const [listener, topics] of stale) send(listener, { type: 'changed', topics: [...new Set(topics)] });
   }

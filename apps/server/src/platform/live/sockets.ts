@@ -1,12 +1,13 @@
-import { API_PREFIX, LIVE_PATH, SOCKET_SIGNED_OUT, socketGreeting } from '@dms/domain/core';
+import { API_PREFIX, LIVE_PATH, SOCKET_SIGNED_OUT, SOCKET_TOO_MANY, socketGreeting } from '@dms/domain/core';
 import websocket from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
 import type { WebSocket } from 'ws';
-import type { Database } from '../database';
-import type { Authenticate } from '../http/endpoints';
+import type { Gate } from '../http/endpoints';
+import type { Meters } from '../metrics';
 import { Hub, type Listener } from './hub';
 
 const MAX_MESSAGE_BYTES = 1024;
+const MAX_SOCKETS = 20_000;
 const GREETING_WITHIN_MS = 10_000;
 const HEARTBEAT_MS = 50_000;
 const TRY_AGAIN_LATER = 1013;
@@ -21,8 +22,8 @@ function greetingIn(message: string) {
 
 export async function serveSockets(
   app: FastifyInstance,
-  database: Database,
-  authenticate: Authenticate,
+  { services: { database }, authenticate, limits }: Gate,
+  meters: Meters | undefined,
 ): Promise<void> {
   const report = (error: unknown) => app.log.error({ err: error }, 'Live updates failed');
   const hub = new Hub(database, report);
@@ -41,6 +42,9 @@ export async function serveSockets(
   }
 
   function greet(socket: WebSocket) {
+    if (app.websocketServer.clients.size > MAX_SOCKETS) return socket.close(SOCKET_TOO_MANY);
+    meters?.sockets.inc();
+    socket.once('close', () => meters?.sockets.dec());
     const silence = setTimeout(() => socket.terminate(), GREETING_WITHIN_MS);
     socket.once('close', () => clearTimeout(silence));
     socket.once('message', (message: Buffer) => {
@@ -57,6 +61,6 @@ export async function serveSockets(
   }
 
   await app.register(websocket, { options: { maxPayload: MAX_MESSAGE_BYTES } });
-  app.get(API_PREFIX + LIVE_PATH, { websocket: true }, greet);
+  app.get(API_PREFIX + LIVE_PATH, { websocket: true, onRequest: (request) => limits.ofAddress(request.ip) }, greet);
   app.addHook('onClose', () => hub.close());
 }

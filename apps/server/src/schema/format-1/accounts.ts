@@ -66,7 +66,16 @@ export const accountTables = {
   ),
   /** A session's id is the hash of its token. */
   sessions: table(
-    { id: text, userId: idOf('users'), expiresAt: instant },
+    {
+      id: text,
+      userId: idOf('users'),
+      /** Such as "Chrome, Android". */
+      device: initially<string>('', text),
+      createdAt: instant,
+      expiresAt: instant,
+      /** Kept until it would have expired, so that its device learns to wipe what it holds. */
+      revoked: initially<boolean>(false, bool),
+    },
     { indexes: [{ on: ['userId'] }, { on: ['expiresAt'] }] },
   ),
   /** The recent guesses at one name from one address. Both are hashed, since people mistype passwords into the name. */

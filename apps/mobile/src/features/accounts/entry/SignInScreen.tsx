@@ -14,7 +14,7 @@ function Failure({ error }: { error: unknown }) {
 
 export function SignInScreen() {
   const t = useText();
-  const expired = useSession(({ ended }) => ended === 'expired');
+  const expired = useSession(({ ended }) => ended === 'expired' || ended === 'revoked');
   const form = useCommandForm(sessionRoutes.signIn, {
     defaults: { login: '', password: '' },
     guard: false,

@@ -1,4 +1,4 @@
-import { userRoutes } from '@dms/domain/accounts';
+import { sessionRoutes, userRoutes } from '@dms/domain/accounts';
 import { languages, type Language } from '@dms/domain/core';
 import { mdiDeleteOutline, mdiKeyOutline, mdiLogout, mdiStoreOutline } from '@mdi/js';
 import { useState } from 'react';
@@ -9,10 +9,12 @@ import {
   useCanOpen,
   useCommand,
   useCommonText,
+  useFormat,
   useLanguage,
   useMe,
+  useRead,
 } from '../../../platform';
-import { Board, Button, Chip, confirm, Dialog, Fact, Inline, Row, Screen, Section } from '../../../ui';
+import { Board, Button, Chip, confirm, Dialog, Fact, Inline, Row, Screen, Section, Text } from '../../../ui';
 import { ChangePasswordForm } from '../entry/ChangePasswordForm';
 import { useRoleName } from '../users/parts';
 import { useText as useUserText } from '../users/strings';
@@ -37,6 +39,23 @@ function LanguageChoice() {
           />
         ))}
       </Inline>
+    </Section>
+  );
+}
+
+function Devices() {
+  const t = useText();
+  const f = useFormat();
+  const sessions = useRead(sessionRoutes.list, {}).data?.items ?? [];
+  if (sessions.length < 2) return null;
+  return (
+    <Section title={t('devices')}>
+      {sessions.map(({ device, createdAt, current }, index) => (
+        <Fact key={index} label={current ? t('thisDevice') : device || t('otherDevice')} value={f.instant(createdAt)} />
+      ))}
+      <Text variant="small" tone="muted">
+        {t('devicesHint')}
+      </Text>
     </Section>
   );
 }
@@ -76,6 +95,7 @@ export default function ProfileScreen() {
         <Row title={t('changePassword')} icon={mdiKeyOutline} onPress={() => setChangingPassword(true)} />
         <Row title={common('signOut')} icon={mdiLogout} onPress={askToSignOut} />
       </Section>
+      <Devices />
       <Button
         kind="text"
         danger

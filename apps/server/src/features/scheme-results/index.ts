@@ -1,0 +1,3 @@
+import type { Feature } from '../../platform/commands';
+
+export const schemeResults: Feature = {};
