@@ -1,86 +1,172 @@
 import { documentRoutes } from '@dms/domain/documents';
-import { invoiceRoutes } from '@dms/domain/receivables';
+import { accountRoutes, invoiceRoutes, type InvoiceDetail } from '@dms/domain/receivables';
+import { mdiEraser, mdiKeyboardReturn, mdiNotebookOutline, mdiQrcode, mdiTruckOutline } from '@mdi/js';
 import { useState } from 'react';
-import { navigate, useCommonText, useFormat, useMe, useParams, useRead } from '../../platform';
-import { Actions, Board, Button, Fact, LinesList, Loaded, Section, Stack } from '../../ui';
+import {
+  navigate,
+  useCommand,
+  useCommonText,
+  useFormat,
+  useMe,
+  useParams,
+  useRead,
+  type ReadState,
+} from '../../platform';
+import { Actions, Banner, Board, Button, confirm, Fact, LinesList, Loaded, Row, Section, Stack } from '../../ui';
 import { PrintButton } from '../documents';
-import { InvoiceShield } from './InvoiceShield';
-import { PaymentDialog } from './PaymentDialog';
+import { useBatchText } from './useBatchText';
+import { PaymentDialog, WriteOffDialog } from './dialogs';
 import { Settlements } from './Settlements';
+import { InvoiceShield } from './shields';
 import { useText } from './strings';
 
-export function InvoiceView({ id }: { id: string }) {
+function Figures({ invoice }: { invoice: InvoiceDetail }) {
   const t = useText();
   const common = useCommonText();
   const f = useFormat();
-  const { orgId, staff } = useMe();
-  const query = useRead(invoiceRoutes.get, { id });
-  const [isPaying, setPaying] = useState(false);
-  const isSeller = query.data?.sellerOrgId === orgId;
-  return (
-    <Loaded query={query}>
-      {(invoice) => (
-        <>
-          <LinesList
-            title={invoice.number}
-            query={query}
-            items={invoice.lines}
-            keyOf={(line) => line.productId}
-            header={
-              <Stack>
-                <Board
-                  label={t('balance')}
-                  value={f.rupees(invoice.balance)}
-                  note={`${invoice.sellerName} → ${invoice.buyerName}`}
-                  aside={<InvoiceShield status={invoice.status} />}
-                />
-                <Section>
-                  <Fact label={common('date')} value={f.date(invoice.date)} />
-                  <Fact label={t('due')} value={f.date(invoice.dueDate)} />
-                  {(['taxable', 'cgst', 'sgst', 'igst'] as const)
-                    .filter((part) => invoice[part] > 0)
-                    .map((part) => (
-                      <Fact key={part} label={t(part)} value={f.rupees(invoice[part])} />
-                    ))}
-                  <Fact strong label={common('total')} value={f.rupees(invoice.amount)} />
-                  <Fact label={t('paid')} value={f.rupees(invoice.paid)} />
-                  {invoice.credited > 0 && <Fact label={t('credited')} value={f.rupees(invoice.credited)} />}
-                  {isSeller && !staff && (
-                    <Button
-                      kind="text"
-                      label={t('takeBack')}
-                      onPress={() => navigate('NewReturn', { invoiceId: id })}
-                    />
-                  )}
-                </Section>
-                <Settlements invoice={invoice} mayReverse={isSeller && !staff} />
-              </Stack>
-            }
-            columns={[
-              { title: common('product'), cell: (line) => line.name, flex: 2 },
-              {
-                title: common('quantity'),
-                cell: ({ qty, freeQty: free }) => (free > 0 ? t('plusFree', { qty, free }) : f.count(qty)),
-                phone: 'fact',
-                align: 'right',
-              },
-              { title: t('price'), cell: (line) => f.rupees(line.price), phone: 'fact', align: 'right' },
-              { title: t('taxable'), cell: (line) => f.rupees(line.taxable), phone: 'value', align: 'right' },
-            ]}
-            footer={
-              <Actions>
-                <PrintButton route={documentRoutes.invoice} request={{ id }} />
-                {isSeller && invoice.balance > 0 && (
-                  <Button kind="next" label={t('record')} needsNetwork onPress={() => setPaying(true)} />
-                )}
-              </Actions>
-            }
-          />
-          {isPaying && <PaymentDialog invoice={invoice} onClose={() => setPaying(false)} />}
-        </>
-      )}
-    </Loaded>
+  const unlessZero = (part: 'taxable' | 'cgst' | 'sgst' | 'igst' | 'credited' | 'writtenOff') => (
+    <Fact key={part} label={t(part)} value={invoice[part] > 0 && f.rupees(invoice[part])} />
   );
+  return (
+    <Section>
+      <Fact label={common('date')} value={f.date(invoice.date)} />
+      <Fact label={t('due')} value={f.date(invoice.dueDate)} />
+      {invoice.lines.length > 0 && (['taxable', 'cgst', 'sgst', 'igst'] as const).map(unlessZero)}
+      <Fact strong label={common('total')} value={f.rupees(invoice.amount)} />
+      <Fact label={t('paid')} value={f.rupees(invoice.paid)} />
+      {(['credited', 'writtenOff'] as const).map(unlessZero)}
+    </Section>
+  );
+}
+
+function OnAccountOffer({ invoice: { id, number, buyerOrgId, balance, onAccount } }: { invoice: InvoiceDetail }) {
+  const t = useText();
+  const f = useFormat();
+  const amount = Math.min(balance, onAccount);
+  const setOff = useCommand(accountRoutes.setOff, { success: t('setOffDone', { amount: f.rupees(amount) }) });
+  async function offer() {
+    if (await confirm({ title: t('useOnAccountAsk', { amount: f.rupees(amount), number }), action: t('useOnAccount') }))
+      await setOff.run({ buyerOrgId, bills: [{ invoiceId: id, amount }] });
+  }
+  if (amount === 0) return null;
+  return (
+    <Banner
+      tone="info"
+      message={t('onAccountOf', { amount: f.rupees(onAccount) })}
+      action={<Button kind="text" needsNetwork label={t('useOnAccount')} onPress={offer} />}
+    />
+  );
+}
+
+function Invoice({ invoice, query }: { invoice: InvoiceDetail; query: ReadState }) {
+  const t = useText();
+  const common = useCommonText();
+  const f = useFormat();
+  const batchText = useBatchText();
+  const { orgId, staff } = useMe();
+  const [dialog, setDialog] = useState<'pay' | 'writeOff'>();
+  const close = () => setDialog(undefined);
+  const { id, kind, sellerOrgId, buyerOrgId, deliveryNoteId, balance, lines } = invoice;
+  const [isSeller, isBuyer] = [sellerOrgId === orgId, buyerOrgId === orgId];
+  const isOwner = isSeller && !staff;
+  const hasBatches = lines.some(({ batches }) => batches);
+  return (
+    <>
+      <LinesList
+        title={invoice.number}
+        query={query}
+        items={lines}
+        keyOf={(line) => line.productId}
+        header={
+          <Stack>
+            <Board
+              label={t('balance')}
+              value={f.rupees(balance)}
+              note={`${invoice.sellerName} → ${invoice.buyerName}`}
+              aside={<InvoiceShield status={invoice.status} />}
+            />
+            {kind !== 'sale' && <Banner tone="info" message={t(kind)} />}
+            {isSeller && <OnAccountOffer invoice={invoice} />}
+            <Figures invoice={invoice} />
+            <Settlements invoice={invoice} />
+            <Section flush>
+              {(isOwner || isBuyer) && lines.length > 0 && (
+                <Row
+                  title={t(isBuyer ? 'askToReturn' : 'takeBack')}
+                  icon={mdiKeyboardReturn}
+                  onPress={() => navigate('NewReturn', { invoiceId: id })}
+                />
+              )}
+              {isSeller && lines.length > 0 && (
+                <Row title={t('portals')} icon={mdiQrcode} onPress={() => navigate('TaxDocument', { id })} />
+              )}
+              {deliveryNoteId ? (
+                <Row
+                  title={t('deliveryNote')}
+                  icon={mdiTruckOutline}
+                  onPress={() => navigate('Delivery', { id: deliveryNoteId })}
+                />
+              ) : null}
+              <Row
+                title={t('statement')}
+                icon={mdiNotebookOutline}
+                onPress={() => navigate('Account', { sellerOrgId, buyerOrgId })}
+              />
+              {isOwner && balance > 0 && (
+                <Row title={t('writeOff')} icon={mdiEraser} onPress={() => setDialog('writeOff')} />
+              )}
+            </Section>
+          </Stack>
+        }
+        columns={[
+          { title: common('product'), cell: (line) => line.name, flex: 2 },
+          ...(hasBatches
+            ? [
+                {
+                  title: t('batch'),
+                  cell: (line: (typeof lines)[number]) => batchText(line.batches, line.caseSize),
+                  phone: 'below' as const,
+                  flex: 2,
+                },
+              ]
+            : []),
+          {
+            title: common('quantity'),
+            cell: ({ qty, freeQty, caseSize }) =>
+              freeQty > 0
+                ? t('plusFree', { qty: f.pieces(qty, caseSize), free: f.count(freeQty) })
+                : f.pieces(qty, caseSize),
+            phone: 'fact',
+            align: 'right',
+          },
+          { title: t('price'), cell: (line) => f.rupees(line.price), phone: 'fact', align: 'right' },
+          { title: t('taxable'), cell: (line) => f.rupees(line.taxable), phone: 'value', align: 'right' },
+        ]}
+        footer={
+          <Actions>
+            <PrintButton route={documentRoutes.invoice} request={{ id }} />
+            {isSeller && balance > 0 && (
+              <Button kind="next" label={t('record')} needsNetwork onPress={() => setDialog('pay')} />
+            )}
+            {isBuyer && balance > 0 && (
+              <Button
+                kind="next"
+                label={t(invoice.upiId ? 'payByUpi' : 'iPaid')}
+                onPress={() => navigate('ReportPayment', { sellerOrgId, invoiceId: id })}
+              />
+            )}
+          </Actions>
+        }
+      />
+      {dialog === 'pay' && <PaymentDialog invoice={invoice} onClose={close} />}
+      {dialog === 'writeOff' && <WriteOffDialog invoice={invoice} onClose={close} />}
+    </>
+  );
+}
+
+export function InvoiceView({ id }: { id: string }) {
+  const query = useRead(invoiceRoutes.get, { id });
+  return <Loaded query={query}>{(invoice) => <Invoice invoice={invoice} query={query} />}</Loaded>;
 }
 
 export default function InvoiceScreen() {

@@ -1,15 +1,15 @@
-import { invoiceRoutes, invoiceStatuses } from '@dms/domain/receivables';
-import { navigate, useCommonText, useFormat, useMe } from '../../platform';
+import { invoiceRoutes, invoiceStatuses, invoiceStatusNames } from '@dms/domain/receivables';
+import { navigate, useCommonText, useFormat } from '../../platform';
 import { RecordList } from '../../ui';
 import { InvoiceView } from './InvoiceScreen';
-import { InvoiceShield } from './InvoiceShield';
+import { InvoiceShield } from './shields';
 import { useText } from './strings';
+import { usePartyColumn } from './usePartyColumn';
 
 export default function InvoicesScreen() {
   const t = useText();
   const common = useCommonText();
   const f = useFormat();
-  const { orgId } = useMe();
   return (
     <RecordList
       name="invoices"
@@ -25,7 +25,10 @@ export default function InvoicesScreen() {
         {
           name: 'status',
           label: common('status'),
-          options: (['open', ...invoiceStatuses] as const).map((value) => ({ value, label: t(value) })),
+          options: [
+            { value: 'open', label: t('open') },
+            ...invoiceStatuses.map((value) => ({ value, label: f.phrase(invoiceStatusNames[value]) })),
+          ],
         },
         { name: 'from', label: common('from'), kind: 'date' },
         { name: 'to', label: common('to'), kind: 'date' },
@@ -33,11 +36,7 @@ export default function InvoicesScreen() {
       ]}
       columns={[
         { title: t('invoice'), cell: (invoice) => invoice.number },
-        {
-          title: `${common('buyer')} / ${common('seller')}`,
-          cell: (invoice) => (invoice.buyerOrgId === orgId ? invoice.sellerName : invoice.buyerName),
-          flex: 2,
-        },
+        usePartyColumn(),
         { title: t('due'), cell: (invoice) => f.date(invoice.dueDate), phone: 'fact' },
         { title: t('paid'), cell: (invoice) => f.rupees(invoice.paid), phone: 'hidden', align: 'right' },
         { title: common('amount'), cell: (invoice) => f.rupees(invoice.amount), phone: 'value', align: 'right' },

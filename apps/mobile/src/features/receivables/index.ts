@@ -1,17 +1,32 @@
 import { who } from '@dms/domain/core';
-import { mdiReceiptTextOutline } from '@mdi/js';
+import {
+  mdiBankOutline,
+  mdiCashCheck,
+  mdiCashClock,
+  mdiCashMultiple,
+  mdiNotebookOutline,
+  mdiReceiptTextOutline,
+} from '@mdi/js';
 import { defineFeature } from '../../platform';
+
+export { BillingGate } from './BillingGate';
+export { useBatchText } from './useBatchText';
+export { usePartyColumn } from './usePartyColumn';
 
 declare global {
   interface Screens {
     Invoices: { direction?: string; status?: string; orgId?: string; from?: string; to?: string } | undefined;
     Invoice: { id: string };
+    Payments: undefined;
     Payment: { id: string };
-    PaymentReports: undefined;
+    ReceivePayment: { buyerOrgId: string };
+    SetOff: { buyerOrgId: string };
+    PaymentReports: { status?: string; direction?: string; buyerOrgId?: string } | undefined;
     PaymentReport: { id: string };
-    ReportPayment: { buyerOrgId?: string; invoiceId?: string } | undefined;
-    Account: { sellerOrgId: string; buyerOrgId: string };
-    Collections: undefined;
+    ReportPayment: { buyerOrgId?: string; sellerOrgId?: string; invoiceId?: string } | undefined;
+    /** Without params, the user's own account at its seller. */
+    Account: { sellerOrgId: string; buyerOrgId: string } | undefined;
+    Collections: { territory?: string; overdue?: string } | undefined;
     BillingSettings: undefined;
   }
 }
@@ -31,6 +46,77 @@ export const receivablesFeature = defineFeature({
       roles: who.traders,
       parent: 'Invoices',
       load: () => import('./InvoiceScreen'),
+    },
+    Collections: {
+      path: 'collections',
+      title: ['Collections', 'वसूली'],
+      roles: [...who.sellers, ...who.rep],
+      menu: { group: 'money', icon: mdiCashClock },
+      load: () => import('./CollectionsScreen'),
+    },
+    Account: {
+      path: 'account',
+      title: ['Statement', 'खाता'],
+      roles: who.traders,
+      menu: { group: 'money', icon: mdiNotebookOutline, roles: who.partners },
+      load: () => import('./AccountScreen'),
+    },
+    Payments: {
+      path: 'payments',
+      title: ['Payments', 'भुगतान'],
+      roles: who.traders,
+      menu: { group: 'money', icon: mdiCashMultiple },
+      load: () => import('./PaymentsScreen'),
+    },
+    Payment: {
+      path: 'payments/:id',
+      title: ['Receipt', 'रसीद'],
+      roles: who.traders,
+      parent: 'Payments',
+      load: () => import('./PaymentScreen'),
+    },
+    ReceivePayment: {
+      path: 'collections/:buyerOrgId/receipt',
+      title: ['Record payment', 'भुगतान दर्ज करें'],
+      roles: who.sellers,
+      parent: 'Collections',
+      load: () => import('./ReceivePaymentScreen'),
+    },
+    SetOff: {
+      path: 'collections/:buyerOrgId/set-off',
+      title: ['Set against bills', 'बिलों पर लगाएँ'],
+      roles: who.sellers,
+      parent: 'Collections',
+      load: () => import('./SetOffScreen'),
+    },
+    PaymentReports: {
+      path: 'reported-payments',
+      title: ['Reported payments', 'भुगतान की सूचनाएँ'],
+      roles: who.everyone,
+      menu: { group: 'money', icon: mdiCashCheck },
+      load: () => import('./PaymentReportsScreen'),
+    },
+    PaymentReport: {
+      path: 'reported-payments/:id',
+      title: ['Reported payment', 'भुगतान की सूचना'],
+      roles: who.everyone,
+      parent: 'PaymentReports',
+      load: () => import('./PaymentReportScreen'),
+    },
+    ReportPayment: {
+      path: 'pay',
+      title: ['Report a payment', 'भुगतान की सूचना दें'],
+      roles: [...who.partners, ...who.rep],
+      parent: 'PaymentReports',
+      load: () => import('./ReportPaymentScreen'),
+    },
+    BillingSettings: {
+      path: 'billing-settings',
+      title: ['Billing settings', 'बिलिंग सेटिंग'],
+      roles: who.sellers,
+      when: (me) => !me.staff,
+      menu: { group: 'account', icon: mdiBankOutline },
+      load: () => import('./BillingSettingsScreen'),
     },
   },
 });
