@@ -11,7 +11,7 @@ rmSync(`${root}/dist`, { recursive: true, force: true });
 // outside it; they are the installed command's dependencies.
 await build({
   absWorkingDir: root,
-  entryPoints: ['apps/server/src/main.ts', 'apps/server/src/worker.ts'],
+  entryPoints: ['main', 'server-process', 'worker'].map((name) => `apps/server/src/${name}.ts`),
   outdir: 'dist',
   bundle: true,
   splitting: true,

@@ -18,6 +18,8 @@ export async function startRealServer(root: string, settings: Record<string, str
     HOST: '127.0.0.1',
     PORT: '0',
     DATABASE_URL: '',
+    // Suites start a server for each test, side by side.
+    DMS_PROCESSES: '1',
     DMS_DATA_DIR: dataDir,
     DMS_WEB_DIR: process.env.DMS_WEB_DIR ?? join(root, 'apps/mobile/dist/web'),
     ...settings,

@@ -1,20 +1,18 @@
 #!/usr/bin/env node
-import { Refusal } from '@dms/domain/core';
+import { accept } from '@dms/domain/core';
 import { program } from 'commander';
 import { version } from '../../../package.json';
-import { printNewPassword } from './cli/reset-password';
-import { serve } from './cli/serve';
-import { verifyBooks } from './cli/verify';
-import { NewerDatabaseError } from './platform/database';
-import { readSettings } from './platform/settings';
+import { explainToOperator } from './platform/operator-error';
+import { postgresUrl, readSettings } from './platform/settings';
 
 const settings = () => readSettings(process.env);
 
+// Each command loads its own code, which keeps the first process of a server small and quick to start.
 program.name('b2b-dms').version(version);
 program
   .command('serve')
   .description('serve the API and the web app')
-  .action(() => serve(settings()));
+  .action(async () => (await import('./cli/serve')).serve(settings()));
 program
   .command('demo')
   .description('serve a made-up network with 90 days of trade, from a data folder of its own')
@@ -22,17 +20,34 @@ program
 program
   .command('verify')
   .description('check that stock and money add up')
-  .action(() => verifyBooks(settings()));
+  .action(async () => (await import('./cli/verify')).verifyBooks(settings()));
+program
+  .command('backup')
+  .description('write the database and the uploaded files to one file, while the server runs')
+  .argument('<file>')
+  .action(async (file: string) => console.log(await (await import('./transfer')).backUp(settings(), file)));
+program
+  .command('restore')
+  .description('read a backup into an empty data folder or database')
+  .argument('<file>')
+  .action(async (file: string) => console.log(await (await import('./transfer')).restore(settings(), file)));
+program
+  .command('move-to-postgres')
+  .description('copy the company from SQLite into an empty PostgreSQL database')
+  .argument('<url>', 'postgres://user:password@host/database')
+  .action(async (url: string) =>
+    console.log(await (await import('./transfer')).moveToPostgres(settings(), accept(postgresUrl, url))),
+  );
 program
   .command('reset-password')
   .description('issue a new password to a user who is locked out')
   .argument('[login]', 'user ID or e-mail', 'admin')
-  .action((login: string) => printNewPassword(settings(), login));
+  .action(async (login: string) => (await import('./cli/reset-password')).printNewPassword(settings(), login));
 
 try {
   await program.parseAsync();
 } catch (error) {
-  const isSystemError = error instanceof Error && 'syscall' in error;
-  if (error instanceof Refusal || error instanceof NewerDatabaseError || isSystemError) program.error(error.message);
+  const explanation = explainToOperator(error);
+  if (explanation) program.error(explanation);
   throw error;
 }

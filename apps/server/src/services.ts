@@ -1,10 +1,8 @@
-import { join } from 'node:path';
 import { reactions } from './features';
 import type { Services } from './platform/commands';
-import { migrate, openDatabase } from './platform/database';
-import { diskStore } from './platform/files/disk-store';
+import { openFiles } from './platform/files';
 import type { Settings } from './platform/settings';
-import { migrations } from './schema';
+import { openMigrated } from './schema/open';
 
 export interface ServiceOptions {
   clock?: () => Date;
@@ -13,14 +11,10 @@ export interface ServiceOptions {
 }
 
 export async function openServices(settings: Settings, options: ServiceOptions = {}): Promise<Services> {
-  const database = await openDatabase(settings);
-  await migrate(database, migrations).catch(async (error: unknown) => {
-    await database.close();
-    throw error;
-  });
+  const database = await openMigrated(settings);
   const services: Services = {
     database,
-    files: diskStore(join(settings.dataDir, 'files')),
+    files: await openFiles(settings),
     clock: options.clock ?? (() => new Date()),
     reactions,
     inBackground: options.inBackground ?? ((task, input) => task.run(services, input)),

@@ -1,20 +1,19 @@
-import { jobs } from '../features';
-import { backgroundThreads } from '../platform/jobs/background';
-import { startScheduler } from '../platform/jobs/scheduler';
+import { openLog } from '../platform/log';
+import { startProcesses, stopSignal } from '../platform/processes';
 import type { Settings } from '../platform/settings';
-import { startServer } from '../server';
 
 export async function serve(settings: Settings): Promise<void> {
-  const threads = backgroundThreads(new URL('./worker.js', import.meta.url), settings);
-  const server = await startServer(settings, { inBackground: threads.run });
-  const stopJobs = startScheduler(server.services, jobs, (err) => server.log.error({ err }, 'Scheduled work failed'));
+  const stopped = stopSignal();
+  const log = openLog(settings);
+  if (settings.metrics) await (await import('../platform/metrics')).serveMetrics(settings.metrics);
+  const { started, stop } = await startProcesses(new URL('./server-process.js', import.meta.url), settings, (err) =>
+    log.error({ err }, 'A server process is being replaced'),
+  );
 
-  if (server.madeUpPassword)
-    console.log(`Sign in as admin with the password ${server.madeUpPassword} (shown only now).`);
-  console.log(`Listening on ${server.url}`);
+  for (const { madeUpPassword } of started)
+    if (madeUpPassword) console.log(`Sign in as admin with the password ${madeUpPassword} (shown only now).`);
+  console.log(`Listening on ${started[0]?.url}`);
 
-  await new Promise((resolve) => process.once('SIGINT', resolve).once('SIGTERM', resolve));
-  await stopJobs();
-  await server.close();
-  await threads.close();
+  await stopped;
+  await stop();
 }

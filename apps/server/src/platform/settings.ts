@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { newPassword } from '@dms/domain/accounts';
 import { accept, because, field } from '@dms/domain/core';
@@ -11,7 +11,7 @@ const file = z.string().refine(existsSync, because('There is no such file', 'ऐ
 const wholeNumber = (least: number, most: number) => z.coerce.number().int().min(least).max(most);
 const port = wholeNumber(0, 65_535);
 
-const postgresUrl = z
+export const postgresUrl = z
   .string()
   .refine(
     (url) => /^postgres(ql)?:\/\//.test(url) && URL.canParse(url),
@@ -80,6 +80,7 @@ export function readSettings(variables: Record<string, string | undefined>) {
     tls: env.DMS_TLS_CERT && env.DMS_TLS_KEY ? { certFile: env.DMS_TLS_CERT, keyFile: env.DMS_TLS_KEY } : undefined,
     trustedProxies: env.DMS_TRUST_PROXY,
     dataDir: resolve(env.DMS_DATA_DIR),
+    sqliteFile: join(resolve(env.DMS_DATA_DIR), 'dms.sqlite'),
     databaseUrl: env.DATABASE_URL,
     bucket: env.DMS_S3_BUCKET
       ? {

@@ -23,6 +23,9 @@ export interface Connection {
   lockRows(table: string, ids: readonly string[]): Promise<void>;
   lockName(name: string): Promise<void>;
   nextSerial(): Promise<number>;
+  lastSerial(): Promise<number>;
+  resumeSerialAfter(last: number): Promise<void>;
+  deferReferences(isDeferred: boolean): Promise<void>;
 }
 
 export interface Database {

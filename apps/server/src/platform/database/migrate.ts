@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { OperatorError } from '../operator-error';
 import type { Db } from './db';
 import { quoted, type Database, type EngineName } from './engine';
 import type { Column, ColumnKind, Table } from './table';
@@ -66,14 +67,6 @@ export const createTables = (db: Db, tables: Record<string, Table>): Promise<voi
     Object.entries(tables).flatMap(([name, table]) => tableSql(db.link.engine, name, table)),
   );
 
-export class NewerDatabaseError extends Error {
-  constructor(found: number, known: number) {
-    super(
-      `This database has format ${found}, but this release reads up to format ${known}. Install the newer release.`,
-    );
-  }
-}
-
 /** Brings a database to the last format in one transaction. Servers that start together take turns. */
 export function migrate(database: Database, migrations: readonly Migration[]): Promise<void> {
   return database.write(async (db) => {
@@ -81,7 +74,11 @@ export function migrate(database: Database, migrations: readonly Migration[]): P
     await sql`create table if not exists formats (version bigint primary key)`.execute(db);
     const { rows } = await sql<{ version: number | null }>`select max(version) as version from formats`.execute(db);
     let version = rows[0]?.version ?? 0;
-    if (version > migrations.length) throw new NewerDatabaseError(version, migrations.length);
+    if (version > migrations.length) {
+      throw new OperatorError(
+        `This database has format ${version}, but this release reads up to format ${migrations.length}. Install the newer release.`,
+      );
+    }
     for (const migration of migrations.slice(version)) {
       await migration(db);
       await sql`insert into formats values (${++version})`.execute(db);

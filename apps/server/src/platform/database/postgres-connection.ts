@@ -81,4 +81,16 @@ export class PostgresConnection implements Connection {
   async nextSerial(): Promise<number> {
     return Number((await this.run<{ next: number }>("select nextval('serial') as next", [])).rows[0]?.next);
   }
+
+  async lastSerial(): Promise<number> {
+    return Number((await this.run<{ last: number }>('select last_value as last from serial', [])).rows[0]?.last);
+  }
+
+  async resumeSerialAfter(last: number): Promise<void> {
+    await this.run("select setval('serial', $1)", [last]);
+  }
+
+  async deferReferences(isDeferred: boolean): Promise<void> {
+    await this.run(`set constraints all ${isDeferred ? 'deferred' : 'immediate'}`, []);
+  }
 }

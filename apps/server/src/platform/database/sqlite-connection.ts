@@ -92,6 +92,19 @@ export class SqliteConnection implements Connection {
     return Number(this.runNow<{ last: number }>('update serial set last = last + 1 returning last').rows[0]?.last);
   }
 
+  async lastSerial(): Promise<number> {
+    return Number(this.runNow<{ last: number }>('select last from serial').rows[0]?.last);
+  }
+
+  async resumeSerialAfter(last: number): Promise<void> {
+    this.runNow('update serial set last = ?', [last]);
+  }
+
+  // SQLite keeps only a count of what is pending, and would forget it if told to stop. The commit ends the wait.
+  async deferReferences(isDeferred: boolean): Promise<void> {
+    if (isDeferred) this.sqlite.pragma('defer_foreign_keys = on');
+  }
+
   private prepare(sql: string): Statement {
     let cached = this.statements.get(sql);
     if (!cached) {

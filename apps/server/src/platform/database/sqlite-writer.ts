@@ -11,6 +11,20 @@ interface Job {
 const MAX_GROUP_MS = 15;
 const MAX_LOCK_WAIT_MS = 60_000;
 
+/** Waits for another process's lock on a timer: SQLite's own wait would stall every request. */
+export async function whenFree<Result>(attempt: () => Result): Promise<Result> {
+  const deadline = performance.now() + MAX_LOCK_WAIT_MS;
+  for (;;) {
+    try {
+      return attempt();
+    } catch (error) {
+      const isBusy = (error as { code?: string }).code?.startsWith('SQLITE_BUSY');
+      if (!isBusy || performance.now() > deadline) throw error;
+      await setTimeout(1);
+    }
+  }
+}
+
 /** Runs transactions one after another. Those that wait together share one commit, each inside its own savepoint. */
 export class SqliteWriter {
   private readonly db: Db;
@@ -48,7 +62,7 @@ export class SqliteWriter {
     const group: Job[] = [];
     const answers: (() => void)[] = [];
     try {
-      await this.begin();
+      await whenFree(() => this.link.runNow('begin immediate'));
       const deadline = performance.now() + MAX_GROUP_MS;
       for (let job; performance.now() < deadline && (job = this.waiting.shift());) {
         group.push(job);
@@ -76,21 +90,6 @@ export class SqliteWriter {
       this.link.runNow('rollback to job');
       this.link.runNow('release job');
       return () => job.reject(error);
-    }
-  }
-
-  /** Waits for another process's write lock on a timer: SQLite's own wait would stall every request. */
-  private async begin(): Promise<void> {
-    const deadline = performance.now() + MAX_LOCK_WAIT_MS;
-    for (;;) {
-      try {
-        this.link.runNow('begin immediate');
-        return;
-      } catch (error) {
-        const isBusy = (error as { code?: string }).code?.startsWith('SQLITE_BUSY');
-        if (!isBusy || performance.now() > deadline) throw error;
-        await setTimeout(1);
-      }
     }
   }
 }

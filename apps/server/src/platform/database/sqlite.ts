@@ -2,16 +2,16 @@ import { EventEmitter } from 'node:events';
 import { Db } from './db';
 import type { Database } from './engine';
 import { SqliteConnection } from './sqlite-connection';
-import { SqliteWriter } from './sqlite-writer';
+import { SqliteWriter, whenFree } from './sqlite-writer';
 
 /** How soon a commit by another process reaches this one's sockets. */
 const FOLLOW_EVERY_MS = 25;
 
-export function openSqlite(file: string): Database {
+export async function openSqlite(file: string): Promise<Database> {
   const writing = new SqliteConnection(file);
   // better-sqlite3 is built with a weaker default for WAL, which can lose the last commits in a power cut.
-  for (const pragma of ['journal_mode = wal', 'synchronous = full', 'foreign_keys = on', 'busy_timeout = 0']) {
-    writing.sqlite.pragma(pragma);
+  for (const pragma of ['busy_timeout = 0', 'journal_mode = wal', 'synchronous = full', 'foreign_keys = on']) {
+    await whenFree(() => writing.sqlite.pragma(pragma));
   }
   const reading = new SqliteConnection(file, { readonly: true });
   const commits = new EventEmitter();
