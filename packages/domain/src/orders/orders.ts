@@ -73,6 +73,8 @@ export const orderDetail = namedHead.extend({
 });
 export type OrderDetail = z.infer<typeof orderDetail>;
 
+export const MAX_DETAILS_AT_ONCE = 25;
+
 const withReason = z.object({ reason: field.reason });
 
 export const orderRoutes = {
@@ -101,6 +103,15 @@ export const orderRoutes = {
     roles: who.everyone,
     input: noInput,
     output: orderDetail,
+    topics: ['orders'],
+  }),
+  details: route({
+    method: 'POST',
+    path: '/orders/details',
+    summary: 'Several orders with their lines and timelines, for reading offline. It changes nothing',
+    roles: who.everyone,
+    input: z.object({ ids: z.array(field.id).min(1).max(MAX_DETAILS_AT_ONCE) }),
+    output: z.object({ orders: z.array(orderDetail) }),
     topics: ['orders'],
   }),
   approve: route({

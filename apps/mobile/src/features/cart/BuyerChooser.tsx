@@ -1,65 +1,82 @@
 import { orgRoutes } from '@dms/domain/accounts';
-import { useState } from 'react';
-import { navigate, useMe, useStored } from '../../platform';
-import { Button, Inline, RecordPickerDialog } from '../../ui';
-import { putInCart, type CartLine } from './drafts';
+import { mdiStoreOutline } from '@mdi/js';
+import { useNavigation } from '@react-navigation/native';
+import { useImperativeHandle, useState, type Ref } from 'react';
+import { useMe, useParams, useStored } from '../../platform';
+import { Button, EmptyState, Inline, OptionsDialog, RecordPickerDialog, Screen } from '../../ui';
+import { useTerritoryCopy } from '../pricing';
 import { useText } from './strings';
 
-const useChosenBuyer = () => useStored<{ id: string; name: string } | null>('buyer', null);
+const useLastBuyerId = () => useStored<string | null>('lastBuyerId', null);
 
-/** Whom the user is ordering for. The company's people have nobody until they choose. */
+/** Whom the user is ordering for: the screen's buyer, else itself. The company's people carry on with their last one. */
 export function useBuyerId(): string | undefined {
   const { orgId, org } = useMe();
-  const [chosen] = useChosenBuyer();
-  return chosen?.id ?? (org.type === 'company' ? undefined : orgId);
+  const [last] = useLastBuyerId();
+  return useParams<'Cart'>().buyerOrgId ?? (org.type === 'company' ? (last ?? undefined) : orgId);
 }
 
-/** Opens the user's own cart with these lines in it, whoever was chosen before. */
-export function useOrderAgain() {
-  const { orgId } = useMe();
-  const [, choose] = useChosenBuyer();
-  return (lines: readonly CartLine[]) => {
-    choose(null);
-    putInCart(orgId, lines);
-    navigate('Cart');
-  };
+interface PickerProps {
+  title: string;
+  onPick(buyerOrgId: string): void;
+  onClose(): void;
 }
 
-/** Opens a buyer's cart with these lines added to it. */
-export function fillCart(buyer: { id: string; name: string }, lines: readonly CartLine[]): void {
-  putInCart(buyer.id, lines);
-  navigate('Cart', { buyerOrgId: buyer.id });
+/** From the copy on the device, since a rep often has no signal. */
+function ShopPicker(props: PickerProps) {
+  const shops = useTerritoryCopy().shops.data ?? [];
+  return <OptionsDialog {...props} options={shops.map(({ id, name }) => ({ value: id, label: name }))} />;
+}
+
+function BuyerPicker({ onPick, ...props }: PickerProps) {
+  return (
+    <RecordPickerDialog
+      {...props}
+      route={orgRoutes.list}
+      request={{ parentOrgId: useMe().orgId }}
+      optionOf={({ id, name }) => ({ value: id, label: name })}
+      onPick={({ id }) => onPick(id)}
+    />
+  );
 }
 
 /** Lets a rep or a seller order on a buyer's behalf. */
-export function BuyerChooser() {
+export function BuyerChooser({ name, opener }: { name?: string; opener?: Ref<{ open(): void }> }) {
   const t = useText();
+  const navigation = useNavigation<{ setParams(params: Screens['Cart']): void }>();
   const { role, orgId, org } = useMe();
-  const [chosen, choose] = useChosenBuyer();
+  const buyerOrgId = useBuyerId();
+  const [, remember] = useLastBuyerId();
   const [isOpen, setOpen] = useState(false);
+  useImperativeHandle(opener, () => ({ open: () => setOpen(true) }));
   if (role === 'retailer') return null;
+
   const buysToo = org.type !== 'company';
+  const isForOther = buyerOrgId !== undefined && buyerOrgId !== orgId;
+  const Picker = role === 'salesRep' ? ShopPicker : BuyerPicker;
+  function choose(id: string) {
+    remember(id);
+    navigation.setParams({ buyerOrgId: id });
+  }
   return (
     <Inline wrap>
       <Button
-        kind={chosen || buysToo ? 'outlined' : 'next'}
-        label={chosen ? t('orderingFor', { name: chosen.name }) : t(buysToo ? 'orderForBuyer' : 'chooseBuyer')}
+        kind={buyerOrgId ? 'outlined' : 'next'}
+        icon={mdiStoreOutline}
+        label={isForOther && name ? t('orderingFor', { name }) : t(buysToo ? 'orderForBuyer' : 'chooseBuyer')}
         onPress={() => setOpen(true)}
       />
-      {chosen && buysToo && <Button kind="text" label={t('orderForSelf')} onPress={() => choose(null)} />}
-      {isOpen && (
-        <RecordPickerDialog
-          title={t('chooseBuyer')}
-          route={orgRoutes.list}
-          request={role === 'salesRep' ? {} : { parentOrgId: orgId }}
-          optionOf={({ id, name }) => ({ value: id, label: name })}
-          onPick={({ id, name }) => {
-            choose({ id, name });
-            setOpen(false);
-          }}
-          onClose={() => setOpen(false)}
-        />
-      )}
+      {isForOther && buysToo && <Button kind="text" label={t('orderForSelf')} onPress={() => choose(orgId)} />}
+      {isOpen && <Picker title={t('chooseBuyer')} onPick={choose} onClose={() => setOpen(false)} />}
     </Inline>
+  );
+}
+
+export function NoBuyerYet() {
+  const t = useText();
+  return (
+    <Screen width="form">
+      <EmptyState icon={mdiStoreOutline} title={t('whoFor')} message={t('whoForHint')} action={<BuyerChooser />} />
+    </Screen>
   );
 }

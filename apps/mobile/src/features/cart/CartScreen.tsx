@@ -1,180 +1,182 @@
-import { orderingRefusals, orderingRoutes, type Quote } from '@dms/domain/orders';
-import { useEffect } from 'react';
-import {
-  messageOf,
-  navigate,
-  replace,
-  useCommand,
-  useCommonText,
-  useFormat,
-  useMe,
-  useOnline,
-  useRead,
-} from '../../platform';
+import { orderChannelNames } from '@dms/domain/orders';
+import { mdiCartOutline } from '@mdi/js';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { messageOf, navigate, replace, toast, useCommonText, useFormat, useMe, useOnline } from '../../platform';
 import {
   Actions,
   askReason,
   Banner,
   Board,
   Button,
+  Chip,
+  confirm,
   EmptyState,
+  Inline,
   LinesList,
   Meter,
-  PiecesInput,
-  Section,
   Stack,
-  Text,
+  useIsWide,
 } from '../../ui';
-import { BuyerChooser, useBuyerId } from './BuyerChooser';
-import { emptyCart, putInCart, tidyCart, useCartLines, type CartLine } from './drafts';
+import { useShopfront } from '../pricing';
+import { BuyerChooser, NoBuyerYet, useBuyerId } from './BuyerChooser';
+import { rowsOf, useCartColumns, type CartRow } from './cartColumns';
+import { agreeTotal, emptyCart, tidyCart, useDraft } from './drafts';
+import { QuickEntry } from './QuickEntry';
 import { useText } from './strings';
+import { usePlaceOrder, type TakenAt } from './usePlaceOrder';
+import { usePricedCart } from './usePricedCart';
 
-function creditRefusalOf({ exceededBy, heldForOverdue }: Quote['credit']) {
-  if (exceededBy > 0) return orderingRefusals.creditExceeded(exceededBy);
-  return heldForOverdue ? orderingRefusals.heldForOverdue() : undefined;
-}
+const keyOf = (row: CartRow) => row.productId;
 
-export default function CartScreen() {
+function Cart({ buyerOrgId }: { buyerOrgId: string }) {
   const t = useText();
   const common = useCommonText();
   const f = useFormat();
+  const navigation = useNavigation();
   const me = useMe();
+  const isWide = useIsWide();
   const isOnline = useOnline();
-  const buyerOrgId = useBuyerId() ?? '';
-  const cart = useCartLines(buyerOrgId);
-  useEffect(() => void tidyCart(buyerOrgId), [buyerOrgId]);
+  const isRep = me.role === 'salesRep';
+  const isSeller = !isRep && buyerOrgId !== me.orgId;
+  const [takenAt, setTakenAt] = useState<TakenAt>('phone');
+  const chooser = useRef<{ open(): void }>(null);
+  const catalog = useShopfront(buyerOrgId);
+  const shopfront = catalog.data;
+  const draft = useDraft(buyerOrgId);
+  const name = shopfront?.counter.name ?? draft?.buyer.name;
+  const { quote, problem } = usePricedCart(buyerOrgId, draft, shopfront);
+  const place = usePlaceOrder(draft, quote, isSeller ? takenAt : undefined);
+  const columns = useCartColumns(buyerOrgId, name ?? '');
+  const rows = rowsOf(draft?.lines ?? [], quote, shopfront);
+  useEffect(() => tidyCart(buyerOrgId), [buyerOrgId]);
 
-  const lines = cart.filter(({ qty }) => qty > 0).map(({ productId, qty }) => ({ productId, qty }));
-  const query = useRead(
-    orderingRoutes.quote,
-    { buyerOrgId, lines },
-    { enabled: lines.length > 0, keepPrevious: true, persist: false },
-  );
-  const quote = lines.length > 0 ? query.data : undefined;
-  const priced = new Map(quote?.lines.map((line) => [line.productId, line]));
-  const refusal = quote && creditRefusalOf(quote.credit);
-  const mayOverride = refusal && buyerOrgId !== me.orgId && me.role !== 'salesRep' && !me.staff;
-  const order = { buyerOrgId, lines, expectedTotal: quote?.total };
-  const place = useCommand(orderingRoutes.place, {
-    success: ({ number }) => t('placed', { number }),
-    onDone: ({ id }) => {
-      emptyCart(buyerOrgId);
-      replace('Order', { id });
-    },
-  });
+  function keepAsDraft() {
+    agreeTotal(buyerOrgId, quote?.total);
+    toast.success(t('draftSaved'));
+    if (navigation.canGoBack()) navigation.dispatch(StackActions.popToTop());
+    else replace('Today');
+  }
 
-  function notesOn({ productId, caseSize }: CartLine) {
-    const line = priced.get(productId);
-    if (!line) return '';
-    const { schemeName: scheme, freeQty, discount, available, qty } = line;
-    return (
-      <Stack gap="none">
-        {scheme && (
-          <Text variant="small" tone="good">
-            {freeQty > 0
-              ? t('free', { scheme, pieces: f.count(freeQty) })
-              : t('off', { scheme, amount: f.rupees(discount) })}
-          </Text>
-        )}
-        {qty + freeQty > available && (
-          <Text variant="small" tone="warn">
-            {t('onlyAvailable', { pieces: f.pieces(available, caseSize) })}
-          </Text>
-        )}
-      </Stack>
-    );
+  async function empty() {
+    if (await confirm({ title: t('emptyQuestion'), action: t('emptyCart'), danger: true })) emptyCart(buyerOrgId);
   }
 
   const used = quote ? quote.credit.exposure + quote.total : 0;
+  const toCatalog = () => navigate('Catalog', { buyerOrgId });
+  const keepsDraft = isRep && !isOnline;
   return (
-    <LinesList
-      items={cart}
-      keyOf={(line) => line.productId}
-      header={
-        <Stack>
-          <BuyerChooser />
-          {quote && (
-            <Board
-              label={common('total')}
-              value={f.rupees(quote.total)}
-              note={t('taxNote', { subtotal: f.rupees(quote.subtotal), tax: f.rupees(quote.tax) })}
-            />
-          )}
-          {refusal && <Banner tone="bad" message={f.phrase(refusal.sentence)} />}
-          {isOnline && query.error && <Banner tone="bad" message={messageOf(query.error)} />}
-        </Stack>
-      }
-      columns={[
-        { title: common('product'), cell: (line) => line.name, flex: 2 },
-        { title: t('scheme'), cell: notesOn, phone: 'below', flex: 2 },
-        {
-          title: common('amount'),
-          align: 'right',
-          cell: ({ productId }) => {
-            const line = priced.get(productId);
-            return line ? f.rupees(line.qty * line.price - line.discount) : '';
-          },
-        },
-        {
-          title: common('quantity'),
-          width: 130,
-          phone: 'value',
-          cell: (line) => (
-            <PiecesInput
-              width={110}
-              align="right"
-              label={t('quantityOf', { name: line.name })}
-              caseSize={line.caseSize}
-              value={line.qty || null}
-              onChange={(qty) => putInCart(buyerOrgId, [{ ...line, qty: qty ?? 0 }])}
-            />
-          ),
-        },
-      ]}
-      after={
-        quote && (
-          <Section>
-            <Meter
-              label={t('credit')}
-              value={used}
-              max={quote.credit.creditLimit}
-              note={t('creditNote', { used: f.rupees(used), limit: f.rupees(quote.credit.creditLimit) })}
-            />
-          </Section>
-        )
-      }
-      whenEmpty={
-        <EmptyState
-          title={t('empty')}
-          message={t('emptyHint')}
-          action={<Button label={t('catalog')} onPress={() => navigate('Catalog')} />}
+    <>
+      {isWide && shopfront && (
+        <QuickEntry
+          shopfront={shopfront}
+          onPlace={place.run}
+          onChooseBuyer={me.role === 'retailer' ? undefined : () => chooser.current?.open()}
         />
-      }
-      footer={
-        <Actions>
-          {mayOverride && (
-            <Button
-              label={t('override')}
-              needsNetwork
-              onPress={() =>
-                askReason({
-                  title: t('override'),
-                  action: t('place'),
-                  submit: (overrideReason) => place.send({ ...order, overrideReason }),
-                })
-              }
-            />
-          )}
-          <Button
-            kind="next"
-            label={t('place')}
-            needsNetwork
-            loading={place.pending}
-            disabled={!quote || Boolean(refusal) || query.isPlaceholderData}
-            onPress={() => place.run(order)}
+      )}
+      <LinesList
+        query={catalog}
+        items={rows}
+        keyOf={keyOf}
+        columns={columns}
+        header={
+          <Stack>
+            {me.role !== 'retailer' && (
+              <Inline wrap spread>
+                <BuyerChooser name={name} opener={chooser} />
+                {isSeller && (
+                  <Inline role="radiogroup" aria-label={t('takenAt')}>
+                    {(['phone', 'counter'] as const).map((way) => (
+                      <Chip
+                        key={way}
+                        role="radio"
+                        label={f.phrase(orderChannelNames[way])}
+                        selected={way === takenAt}
+                        onPress={() => setTakenAt(way)}
+                      />
+                    ))}
+                  </Inline>
+                )}
+              </Inline>
+            )}
+            {rows.length > 0 && (
+              <Board
+                label={common('total')}
+                value={quote ? f.rupees(quote.total) : '–'}
+                note={quote && common('taxNote', { subtotal: f.rupees(quote.subtotal), tax: f.rupees(quote.tax) })}
+              >
+                {quote && (
+                  <Meter
+                    label={t('credit')}
+                    value={used}
+                    max={quote.credit.creditLimit}
+                    note={t('creditNote', { used: f.rupees(used), limit: f.rupees(quote.credit.creditLimit) })}
+                  />
+                )}
+              </Board>
+            )}
+            {draft?.attempt && !place.pending ? (
+              <Banner tone="warn" message={t('unanswered')} />
+            ) : (
+              place.refusal && <Banner tone="bad" message={f.phrase(place.refusal.sentence)} />
+            )}
+            {problem ? <Banner tone="bad" message={messageOf(problem)} /> : null}
+          </Stack>
+        }
+        after={
+          rows.length > 0 &&
+          !draft?.attempt && (
+            <Inline wrap spread>
+              <Button label={t('addMore')} onPress={toCatalog} />
+              <Button kind="text" danger label={t('emptyCart')} onPress={empty} />
+            </Inline>
+          )
+        }
+        whenEmpty={
+          <EmptyState
+            icon={mdiCartOutline}
+            title={t('empty')}
+            message={t('emptyHint')}
+            action={
+              <Inline wrap>
+                <Button label={t('catalog')} onPress={toCatalog} />
+                <Button label={t('suggested')} onPress={() => navigate('Suggested', { buyerOrgId })} />
+              </Inline>
+            }
           />
-        </Actions>
-      }
-    />
+        }
+        footer={
+          <Actions>
+            {place.refusal && isSeller && !me.staff && (
+              <Button
+                label={t('override')}
+                needsNetwork
+                onPress={() => askReason({ title: t('override'), action: t('place'), submit: place.send })}
+              />
+            )}
+            {isRep && (
+              <Button
+                kind={keepsDraft ? 'next' : 'outlined'}
+                label={t('saveDraft')}
+                disabled={rows.length === 0}
+                onPress={keepAsDraft}
+              />
+            )}
+            <Button
+              kind={keepsDraft ? 'outlined' : 'next'}
+              label={t('place')}
+              loading={place.pending}
+              disabled={!place.isReady}
+              onPress={place.run}
+            />
+          </Actions>
+        }
+      />
+    </>
   );
+}
+
+export default function CartScreen() {
+  const buyerOrgId = useBuyerId();
+  return buyerOrgId ? <Cart key={buyerOrgId} buyerOrgId={buyerOrgId} /> : <NoBuyerYet />;
 }

@@ -1,107 +1,127 @@
-import { catalogRoutes, type CatalogItem } from '@dms/domain/catalog';
-import { navigate, useCommonText, useFormat, useMe, useOfflineCopy, useOnline } from '../../platform';
-import {
-  Actions,
-  Button,
-  EmptyState,
-  Inline,
-  ItemList,
-  PiecesInput,
-  RecordList,
-  Screen,
-  Shield,
-  type Column,
-} from '../../ui';
-import { BuyerChooser, putInCart, useBuyerId, useCartLines } from '../cart';
-import { useTermsInWords } from '../schemes';
+import { marginOf, type CatalogItem, type RangeProduct } from '@dms/domain/catalog';
+import { termsInWords } from '@dms/domain/schemes';
+import { useMemo } from 'react';
+import { navigate, useCommonText, useFormat, useMe } from '../../platform';
+import { Actions, Button, Inline, ItemList, Shield, Stack, Text, type Column, type FilterValues } from '../../ui';
+import { BuyerChooser, linesToOrder, NoBuyerYet, QuantityInput, useBuyerId, useDrafts } from '../cart';
+import { useShopfront, type Shopfront } from '../pricing';
+import { UploadedPicture } from '../uploads';
+import { useGroupFilters } from './groupFilters';
 import { useText } from './strings';
 
-const hasEveryWord = ({ name, sku }: CatalogItem, search: string) =>
-  search.split(/\s+/).every((word) => `${name} ${sku}`.toLowerCase().includes(word));
+function NameWithPicture({ name, pictureId }: { name: string; pictureId: string }) {
+  return (
+    <Inline>
+      <UploadedPicture id={pictureId} label={name} size={44} />
+      <Stack grow>
+        <Text>{name}</Text>
+      </Stack>
+    </Inline>
+  );
+}
 
-export default function CatalogScreen() {
+function useColumns(shopfront: Shopfront | undefined): Column<RangeProduct>[] {
   const t = useText();
   const common = useCommonText();
   const f = useFormat();
-  const inWords = useTermsInWords();
-  const { role } = useMe();
-  const isOnline = useOnline();
-  const buyerOrgId = useBuyerId();
-  const copy = useOfflineCopy(catalogRoutes.list, { buyerOrgId }, { enabled: Boolean(buyerOrgId) });
-  const inCart = new Map(
-    useCartLines(buyerOrgId)
-      .filter(({ qty }) => qty > 0)
-      .map(({ productId, qty }) => [productId, qty]),
-  );
-
-  if (!buyerOrgId) {
-    return (
-      <Screen width="form">
-        <EmptyState title={t('whoFor')} message={t('whoForHint')} />
-        <BuyerChooser />
-      </Screen>
-    );
-  }
-  const columns: Column<CatalogItem>[] = [
-    { title: common('product'), cell: (item) => item.name, flex: 2 },
-    { title: t('sku'), cell: (item) => item.sku },
-    { title: t('price'), cell: (item) => f.rupees(item.price), align: 'right' },
-    {
-      title: t('available'),
-      cell: (item) => f.pieces(item.available, item.caseSize),
+  return useMemo(() => {
+    if (!shopfront) return [];
+    const { counter } = shopfront;
+    const margin: Column<CatalogItem> = {
+      title: t('margin'),
       phone: 'fact',
       align: 'right',
-    },
-    {
-      title: t('scheme'),
-      phone: 'below',
-      flex: 2,
-      cell: ({ offers }) =>
-        offers.length > 0 && (
-          <Inline wrap gap="xs">
-            {offers.flatMap(({ id, type, slabs }) =>
-              slabs.map((slab) => <Shield key={id + slab.minQty} tone="good" label={inWords({ type, ...slab })} />),
-            )}
-          </Inline>
-        ),
-    },
-    {
-      title: common('quantity'),
-      width: 140,
-      phone: 'value',
-      cell: (item) =>
-        item.available === 0 ? (
-          <Shield tone="bad" label={t('out')} />
-        ) : (
-          <PiecesInput
-            width={96}
-            align="right"
-            label={t('quantityOf', { name: item.name })}
-            caseSize={item.caseSize}
-            value={inCart.get(item.productId) ?? null}
-            onChange={(qty) => putInCart(buyerOrgId, [{ ...item, qty: qty ?? 0 }])}
-          />
-        ),
-    },
-  ];
-  const list = {
-    name: 'catalog',
-    columns,
-    keyOf: (item: CatalogItem) => item.productId,
-    search: t('search'),
-    header: role === 'retailer' ? undefined : <BuyerChooser />,
-    empty: { title: t('none'), message: t('noneHint') },
-    footer: (
-      <Actions>
-        <Button
-          kind="next"
-          label={inCart.size > 0 ? `${t('review')} (${inCart.size})` : t('review')}
-          disabled={inCart.size === 0}
-          onPress={() => navigate('Cart')}
-        />
-      </Actions>
-    ),
-  };
-  if (!isOnline && copy.data) return <ItemList {...list} items={copy.data} query={copy} matches={hasEveryWord} />;
-  return <RecordList {...list} route={catalogRoutes.list} request={{ buyerOrgId }} />;
+      width: 64,
+      cell(item) {
+        const bps = marginOf(item);
+        return bps !== undefined && f.percent(Math.round(bps / 10) * 10);
+      },
+    };
+    const columns: Column<CatalogItem>[] = [
+      {
+        title: common('product'),
+        cell: ({ name, pictureId }) => (pictureId ? <NameWithPicture name={name} pictureId={pictureId} /> : name),
+        flex: 3,
+      },
+      { title: t('sku'), cell: (item) => item.sku },
+      { title: t('price'), cell: (item) => f.rupees(item.price), align: 'right' },
+      { title: t('mrp'), cell: ({ mrp }) => mrp !== null && f.rupees(mrp), phone: 'fact', align: 'right' },
+      ...(counter.tier === 'retailer' ? [margin] : []),
+      { title: t('available'), cell: (item) => f.pieces(item.available, item.caseSize), phone: 'fact', align: 'right' },
+      {
+        title: t('scheme'),
+        phone: 'below',
+        flex: 2,
+        cell: ({ offers }) =>
+          offers.length > 0 && (
+            <Inline wrap gap="xs">
+              {offers.flatMap(({ id, type, slabs }) =>
+                slabs.map((slab) => (
+                  <Shield key={id + slab.minQty} tone="good" label={f.phrase(termsInWords(type, [slab]))} />
+                )),
+              )}
+            </Inline>
+          ),
+      },
+      {
+        title: common('quantity'),
+        width: 120,
+        phone: 'value',
+        align: 'right',
+        cell: (item) =>
+          item.available === 0 ? (
+            <Shield tone="bad" label={t('out')} />
+          ) : (
+            <QuantityInput buyer={counter} product={item} />
+          ),
+      },
+    ];
+    return columns.map((column) => ({ ...column, cell: (product) => column.cell(shopfront.itemOf(product)) }));
+  }, [shopfront, t, common, f]);
+}
+
+function ReviewButton({ buyerOrgId }: { buyerOrgId: string }) {
+  const t = useText();
+  const count = useDrafts((drafts) => linesToOrder(drafts[buyerOrgId]).length);
+  return (
+    <Actions>
+      <Button
+        kind="next"
+        label={count > 0 ? `${t('review')} (${count})` : t('review')}
+        disabled={count === 0}
+        onPress={() => navigate('Cart', { buyerOrgId })}
+      />
+    </Actions>
+  );
+}
+
+export default function CatalogScreen() {
+  const t = useText();
+  const { role } = useMe();
+  const buyerOrgId = useBuyerId();
+  const query = useShopfront(buyerOrgId);
+  const shopfront = query.data;
+  const columns = useColumns(shopfront);
+  const groupFilters = useGroupFilters(shopfront?.index.groups);
+  if (!buyerOrgId) return <NoBuyerYet />;
+  return (
+    <ItemList
+      name="catalog"
+      exportAs="catalog"
+      request={{ buyerOrgId }}
+      scan
+      query={query}
+      items={(search: string, filters: FilterValues) => shopfront?.search(search, filters) ?? []}
+      columns={columns}
+      search={t('search')}
+      filters={[
+        { name: 'inStock', label: t('inStock'), kind: 'toggle' },
+        { name: 'onScheme', label: t('onScheme'), kind: 'toggle' },
+        ...groupFilters,
+      ]}
+      header={role === 'retailer' ? undefined : <BuyerChooser name={shopfront?.counter.name} />}
+      empty={{ title: t('none'), message: t('noneHint') }}
+      footer={<ReviewButton buyerOrgId={buyerOrgId} />}
+    />
+  );
 }

@@ -1,61 +1,90 @@
 import { priceRoutes, productFields, productRoutes, type PricedProduct } from '@dms/domain/catalog';
 import { field, partnerTypes } from '@dms/domain/core';
+import type * as z from 'zod';
 import { call, goBack, useCommonText, useParams, useRead } from '../../platform';
 import {
+  Columns,
   CountField,
   DateField,
+  Inline,
   Loaded,
   MoneyField,
   PercentField,
+  ScanButton,
   Screen,
   Section,
+  Stack,
   Submit,
   SwitchField,
   TextField,
+  useField,
   useSchemaForm,
 } from '../../ui';
+import { PhotoField } from '../uploads';
 import { useText } from './strings';
 
-const fields = productFields.extend(priceRoutes.setTiers.input.shape).extend({ taxRateFrom: field.date.optional() });
+const fields = productFields.required({ tierPrices: true }).extend({ taxRateFrom: field.date.optional() });
+const newProduct = { unit: 'PCS', caseSize: 1, active: true, tierPrices: {} };
 
 function ProductForm({ product }: { product?: PricedProduct }) {
   const t = useText();
   const common = useCommonText();
   const form = useSchemaForm(fields, {
-    defaults: product ? { ...product, ...product.tierPrices } : { unit: 'PCS', caseSize: 1, active: true },
-    async send({ superStockist, distributor, retailer, ...details }) {
-      const { id } = await (product
-        ? call(productRoutes.update, { id: product.id, ...details })
-        : call(productRoutes.create, details));
-      return call(priceRoutes.setTiers, { id, superStockist, distributor, retailer });
-    },
-    success: t('saved'),
+    defaults: product ?? newProduct,
+    send: (details) =>
+      product ? call(productRoutes.update, { id: product.id, ...details }) : call(productRoutes.create, details),
+    success: common('saved'),
     onDone: () => goBack('Products'),
   });
+  const picture = useField<string, z.input<typeof fields>>(form, 'pictureId');
   return (
-    <Screen
-      width="form"
-      title={product?.name ?? t('addProduct')}
-      footer={<Submit form={form} label={common('save')} />}
-    >
-      <Section>
-        <TextField form={form} name="sku" label={t('sku')} autoCapitalize="characters" />
-        <TextField form={form} name="name" label={t('name')} />
-        <TextField form={form} name="unit" label={t('unit')} />
-        <MoneyField form={form} name="basePrice" label={t('basePrice')} />
-        <PercentField form={form} name="taxRateBps" label={t('tax')} />
-        {product && <DateField form={form} name="taxRateFrom" label={t('taxFrom')} optional />}
-        <TextField form={form} name="hsn" label={t('hsn')} inputMode="numeric" optional />
-        <MoneyField form={form} name="mrp" label={t('mrp')} optional />
-        <CountField form={form} name="caseSize" label={t('caseSize')} />
-        <TextField form={form} name="category" label={t('category')} optional />
-        <SwitchField form={form} name="active" label={t('onSale')} />
-      </Section>
-      <Section title={t('tierPrices')}>
-        {partnerTypes.map((tier) => (
-          <MoneyField key={tier} form={form} name={tier} label={common(tier)} hint={t('tierHint')} optional />
-        ))}
-      </Section>
+    <Screen title={product?.name ?? t('addProduct')} footer={<Submit form={form} label={common('save')} />}>
+      <Columns min={340}>
+        <Section title={common('product')}>
+          <TextField form={form} name="sku" label={t('sku')} autoCapitalize="characters" />
+          <TextField form={form} name="name" label={common('name')} />
+          <TextField form={form} name="brand" label={t('brand')} optional />
+          <TextField form={form} name="category" label={t('category')} optional />
+          <Inline align="flex-end">
+            <Stack grow>
+              <TextField form={form} name="barcode" label={t('barcode')} optional />
+            </Stack>
+            <ScanButton onScan={(code) => form.setValue('barcode', code, { shouldDirty: true })} />
+          </Inline>
+          <TextField form={form} name="unit" label={t('unit')} />
+          <CountField form={form} name="caseSize" label={t('caseSize')} />
+          <PhotoField
+            label={t('picture')}
+            optional
+            value={picture.value}
+            error={picture.error}
+            onChange={picture.onChange}
+          />
+          <SwitchField form={form} name="tracksBatches" label={t('tracksBatches')} />
+          <SwitchField form={form} name="active" label={t('onSale')} />
+        </Section>
+        <Stack gap="lg">
+          <Section title={t('priceAndTax')}>
+            <MoneyField form={form} name="basePrice" label={t('basePrice')} hint={t('beforeTax')} />
+            <MoneyField form={form} name="mrp" label={t('mrp')} hint={t('mrpHint')} optional />
+            <PercentField form={form} name="taxRateBps" label={t('tax')} />
+            {product && <DateField form={form} name="taxRateFrom" label={t('taxFrom')} optional />}
+            <TextField form={form} name="hsn" label={t('hsn')} inputMode="numeric" optional />
+          </Section>
+          <Section title={t('tierPrices')}>
+            {partnerTypes.map((tier) => (
+              <MoneyField
+                key={tier}
+                form={form}
+                name={`tierPrices.${tier}`}
+                label={common(tier)}
+                hint={t('tierHint')}
+                optional
+              />
+            ))}
+          </Section>
+        </Stack>
+      </Columns>
     </Screen>
   );
 }

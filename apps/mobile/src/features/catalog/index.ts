@@ -34,5 +34,12 @@ export const catalogFeature = defineFeature({
       parent: 'Products',
       load: () => import('./ProductScreen'),
     },
+    BuyerPrices: {
+      path: 'own-prices/:orgId',
+      title: ['Own prices', 'अपने दाम'],
+      roles: who.sellers,
+      parent: 'Partners',
+      load: () => import('./BuyerPricesScreen'),
+    },
   },
 });

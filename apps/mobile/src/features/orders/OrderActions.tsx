@@ -1,7 +1,7 @@
-import { canMove, orderRoutes, type OrderDetail } from '@dms/domain/orders';
+import { canMove, openStatuses, orderRoutes, type OrderDetail } from '@dms/domain/orders';
 import { navigate, useCommand, useCommonText, useMe } from '../../platform';
 import { Actions, askReason, Button } from '../../ui';
-import { useOrderAgain } from '../cart';
+import { orderAgain } from '../cart';
 import { useText } from './strings';
 
 function EndButton({
@@ -29,7 +29,6 @@ export function OrderActions({ order, noteOnTheWay }: { order: OrderDetail; note
   const common = useCommonText();
   const { role, orgId } = useMe();
   const approve = useCommand(orderRoutes.approve);
-  const orderAgain = useOrderAgain();
   const { id, status } = order;
   const isRep = role === 'salesRep';
   const isSeller = !isRep && orgId === order.sellerOrgId;
@@ -43,6 +42,9 @@ export function OrderActions({ order, noteOnTheWay }: { order: OrderDetail; note
       )}
       {mayCancel && <EndButton id={id} route={orderRoutes.cancel} label={t('cancel')} />}
       {isSeller && canMove(status, 'close') && <EndButton id={id} route={orderRoutes.close} label={t('close')} />}
+      {isSeller && canMove(status, 'approve') && (
+        <Button label={t('lower')} onPress={() => navigate('LowerOrder', { id })} />
+      )}
       {isSeller && canMove(status, 'approve') && (
         <Button
           kind="next"
@@ -58,11 +60,11 @@ export function OrderActions({ order, noteOnTheWay }: { order: OrderDetail; note
       {isBuyer && noteOnTheWay && (
         <Button kind="next" label={t('receive')} onPress={() => navigate('Grn', { id: noteOnTheWay })} />
       )}
-      {isBuyer && !noteOnTheWay && (
+      {(isBuyer || isRep || (isSeller && !openStatuses.includes(status))) && (
         <Button
-          kind={status === 'Delivered' ? 'next' : 'outlined'}
+          kind={status === 'Delivered' && !isSeller ? 'next' : 'outlined'}
           label={t('again')}
-          onPress={() => orderAgain(order.lines)}
+          onPress={() => orderAgain(order)}
         />
       )}
     </Actions>

@@ -1,18 +1,28 @@
 import { limits } from '@dms/domain/core';
 import { deliveryRoutes } from '@dms/domain/deliveries';
-import { orderRoutes, orderStatusNames } from '@dms/domain/orders';
-import { navigate, useCommonText, useFormat, useParams, useRead } from '../../platform';
+import { orderChannelNames, orderRoutes, orderStatusNames, type OrderDetail } from '@dms/domain/orders';
+import { navigate, useCommonText, useFormat, useOnline, useParams, useRead, type ReadState } from '../../platform';
 import { Banner, Board, LinesList, Loaded, Row, Section, Stack, Timeline } from '../../ui';
 import { NoteShield } from '../deliveries';
 import { OrderActions } from './OrderActions';
+import { useOrdersCopy } from './ordersCopy';
 import { OrderShield } from './OrderShield';
 import { useText } from './strings';
+
+/** Offline, an order that was never opened comes from the copy. */
+function useOrder(id: string): ReadState<OrderDetail> {
+  const query = useRead(orderRoutes.get, { id });
+  const copy = useOrdersCopy();
+  const isOnline = useOnline();
+  const kept = !isOnline && copy.dataUpdatedAt > query.dataUpdatedAt && copy.data?.find((order) => order.id === id);
+  return kept ? { ...copy, data: kept } : query;
+}
 
 export function OrderView({ id }: { id: string }) {
   const t = useText();
   const common = useCommonText();
   const f = useFormat();
-  const query = useRead(orderRoutes.get, { id });
+  const query = useOrder(id);
   const notes = useRead(deliveryRoutes.list, { orderId: id, limit: limits.pageSize }).data?.items ?? [];
   return (
     <Loaded query={query}>
@@ -27,9 +37,14 @@ export function OrderView({ id }: { id: string }) {
               <Board
                 label={t('between', { buyer: order.buyerName, seller: order.sellerName })}
                 value={f.rupees(order.total)}
-                note={t('taxNote', { subtotal: f.rupees(order.subtotal), tax: f.rupees(order.tax) })}
+                note={common('taxNote', { subtotal: f.rupees(order.subtotal), tax: f.rupees(order.tax) })}
                 aside={<OrderShield status={order.status} />}
               />
+              {order.channel !== 'app' && (
+                <Banner
+                  message={t('onBehalf', { way: f.phrase(orderChannelNames[order.channel]), buyer: order.buyerName })}
+                />
+              )}
               {order.shortOfStock && <Banner tone="warn" message={t('short')} />}
               <Section title={t('timeline')}>
                 <Timeline
@@ -58,9 +73,22 @@ export function OrderView({ id }: { id: string }) {
           columns={[
             { title: common('product'), cell: (line) => line.name, flex: 2 },
             {
+              title: t('notesOnLine'),
+              cell: ({ offers, schemeId, askedQty, caseSize }) =>
+                [
+                  offers.find((offer) => offer.id === schemeId)?.name,
+                  askedQty && t('loweredFrom', { pieces: f.pieces(askedQty, caseSize) }),
+                ]
+                  .filter(Boolean)
+                  .join(' · '),
+              phone: 'below',
+            },
+            {
               title: common('quantity'),
               cell: ({ qty, freeQty, caseSize }) =>
-                freeQty > 0 ? t('plusFree', { qty: f.pieces(qty, caseSize), free: freeQty }) : f.pieces(qty, caseSize),
+                freeQty > 0
+                  ? common('plusFree', { qty: f.pieces(qty, caseSize), free: freeQty })
+                  : f.pieces(qty, caseSize),
               phone: 'fact',
               align: 'right',
             },

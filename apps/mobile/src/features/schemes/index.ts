@@ -2,8 +2,6 @@ import { who } from '@dms/domain/core';
 import { mdiSaleOutline } from '@mdi/js';
 import { defineFeature } from '../../platform';
 
-export { useTermsInWords } from './strings';
-
 declare global {
   interface Screens {
     Schemes: undefined;

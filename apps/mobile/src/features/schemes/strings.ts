@@ -1,13 +1,9 @@
-import type { SchemeType, Slab } from '@dms/domain/pricing';
-import { defineStrings, useFormat } from '../../platform';
+import { defineStrings } from '../../platform';
 
 export const useText = defineStrings('schemes', {
-  discountTerms: ['{{value}} off {{minQty}} or more', '{{minQty}} या ज़्यादा पर {{value}} छूट'],
-  buyXgetYTerms: ['Buy {{minQty}} get {{freeQty}} free', '{{minQty}} पर {{freeQty}} मुफ़्त'],
   percent: ['Percent off', 'प्रतिशत छूट'],
   flat: ['Amount off', 'रक़म की छूट'],
   buyXgetY: ['Free pieces', 'मुफ़्त नग'],
-  name: ['Name', 'नाम'],
   terms: ['Offer', 'ऑफ़र'],
   minQty: ['Minimum quantity', 'कम से कम मात्रा'],
   discount: ['Discount', 'छूट'],
@@ -23,13 +19,24 @@ export const useText = defineStrings('schemes', {
     'The best scheme is applied to each line of an order by itself.',
     'ऑर्डर की हर पंक्ति पर सबसे अच्छी स्कीम अपने आप लगती है।',
   ],
+  ofSlab: ['{{label}}, slab {{slab}}', '{{label}}, स्लैब {{slab}}'],
+  addSlab: ['Add a higher slab', 'ऊँचा स्लैब जोड़ें'],
+  removeSlab: ['Remove the last slab', 'आख़िरी स्लैब हटाएँ'],
+  territories: ['Territories', 'क्षेत्र'],
+  territoriesHint: ['None means everywhere', 'कोई न चुनने पर हर जगह'],
+  budget: ['Budget', 'बजट'],
+  budgetHint: ['The scheme stops once orders have taken this much', 'ऑर्डर इतना ले लेंगे तो स्कीम रुक जाएगी'],
+  lateBudgetHint: ['Counts the orders placed from now on', 'अब से दिए गए ऑर्डर गिने जाएँगे'],
+  budgetUsed: ['Budget used', 'इस्तेमाल हुआ बजट'],
+  usedOf: ['{{used}} of {{budget}}', '{{budget}} में से {{used}}'],
+  upcoming: ['Upcoming', 'आने वाली'],
+  running: ['Running', 'चालू'],
+  ended: ['Ended', 'ख़त्म'],
+  spent: ['Budget spent', 'बजट ख़त्म'],
+  results: ['Results', 'नतीजे'],
+  cost: ['Cost billed so far', 'अब तक बिल हुई लागत'],
+  reached: ['Buyers reached', 'लाभ पाने वाले ख़रीदार'],
+  salesTo: ['Sales of its products, without tax: {{tier}}', 'इसके उत्पादों की बिक्री, कर के बिना: {{tier}}'],
+  during: ['During: {{days}}', 'स्कीम के दौरान: {{days}}'],
+  before: ['Before: {{days}}', 'स्कीम से पहले: {{days}}'],
 });
-
-export function useTermsInWords() {
-  const t = useText();
-  const f = useFormat();
-  return ({ type, minQty, value, freeQty }: Slab & { type: SchemeType }) =>
-    type === 'buyXgetY'
-      ? t('buyXgetYTerms', { minQty, freeQty })
-      : t('discountTerms', { minQty, value: type === 'flat' ? f.rupees(value) : f.percent(value) });
-}

@@ -1,7 +1,7 @@
 import type { Request } from '@dms/domain/core';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { requestWith, useCommonText, usePages, type ItemOf, type ListRoute } from '../../platform';
+import { call, requestWith, useCommonText, usePages, type ItemOf, type ListRoute } from '../../platform';
 import { Button } from '../Button';
 import type { Option } from '../choices';
 import { EmptyState } from '../EmptyState';
@@ -9,7 +9,7 @@ import { SearchField, useDebounced } from '../inputs/SearchField';
 import { VirtualList } from '../lists/VirtualList';
 import { Loaded } from '../Loaded';
 import { useKitText } from '../strings';
-import { space } from '../theme';
+import { space, useIsWide } from '../theme';
 import { Dialog } from './Dialog';
 import { OptionRow } from './OptionsDialog';
 
@@ -40,6 +40,7 @@ export function RecordPickerDialog<R extends ListRoute>({
 }: Props<R>) {
   const t = useKitText();
   const common = useCommonText();
+  const isWide = useIsWide();
   const [search, setSearch] = useState('');
   const q = useDebounced(search.trim());
   const pages = usePages(route, requestWith(request, { q }), { keepPrevious: true });
@@ -47,6 +48,14 @@ export function RecordPickerDialog<R extends ListRoute>({
   function pick(item: ItemOf<R>) {
     if (!multiple) onClose();
     onPick(item);
+  }
+
+  /** Enter may come before the list has caught up with the typing, so it asks for itself. */
+  async function pickFirst(typed: string) {
+    if (!typed.trim()) return;
+    const page = await call(route, requestWith(request, { q: typed.trim(), limit: 1 })).catch(() => undefined);
+    const [first] = page?.items ?? [];
+    if (first) pick(first);
   }
 
   return (
@@ -57,7 +66,7 @@ export function RecordPickerDialog<R extends ListRoute>({
       footer={multiple && <Button kind="next" label={common('done')} onPress={onClose} />}
     >
       <View style={{ paddingHorizontal: space.lg, paddingBottom: space.sm }}>
-        <SearchField value={search} onChange={setSearch} />
+        <SearchField value={search} onChange={setSearch} onSubmit={pickFirst} autoFocus={isWide} />
       </View>
       <VirtualList
         data={pages.items}

@@ -22,15 +22,17 @@ interface Props {
   /** Enter, which is also how a desk's barcode scanner ends a code. */
   onSubmit?: (text: string) => void;
   placeholder?: string;
+  autoFocus?: boolean;
   ref?: Ref<TextInput>;
 }
 
-export function SearchField({ value, onChange, onSubmit, placeholder, ref }: Props) {
+export function SearchField({ value, onChange, onSubmit, placeholder, autoFocus, ref }: Props) {
   const t = useKitText();
   const common = useCommonText();
   return (
     <Input
       ref={ref}
+      autoFocus={autoFocus}
       role="searchbox"
       label={common('search')}
       placeholder={placeholder ?? common('search')}

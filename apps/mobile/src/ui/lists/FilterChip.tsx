@@ -15,7 +15,7 @@ interface Props {
   onChange(value: string | undefined): void;
 }
 
-export function FilterChip({ filter: { label, kind = 'menu', options = [] }, value, onChange }: Props) {
+export function FilterChip({ filter: { label, kind = 'menu', options = [], unset }, value, onChange }: Props) {
   const common = useCommonText();
   const format = useFormat();
   const [open, setOpen] = useState(false);
@@ -32,7 +32,7 @@ export function FilterChip({ filter: { label, kind = 'menu', options = [] }, val
   return (
     <>
       <Chip
-        label={shown ? `${label}: ${shown}` : label}
+        label={shown ? `${label}: ${shown}` : (unset ?? label)}
         selected={Boolean(value)}
         icon={isDate ? mdiCalendarOutline : mdiChevronDown}
         onPress={() => setOpen(true)}
@@ -41,7 +41,7 @@ export function FilterChip({ filter: { label, kind = 'menu', options = [] }, val
       {open && !isDate && (
         <OptionsDialog
           title={label}
-          options={[{ value: '', label: common('all') }, ...options]}
+          options={[{ value: '', label: unset ?? common('all') }, ...options]}
           selected={[value ?? '']}
           onPick={(picked) => onChange(picked || undefined)}
           onClose={close}

@@ -1,6 +1,6 @@
 import type { Request } from '@dms/domain/core';
 import { mdiMagnify } from '@mdi/js';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { requestWith, usePages, type ItemOf, type ListRoute, type ReadState } from '../../platform';
 import { Button, type ButtonProps } from '../Button';
@@ -45,7 +45,10 @@ interface FromRoute<R extends ListRoute> extends Common<ItemOf<R>> {
 }
 
 interface FromItems<Item> extends Common<Item> {
-  items: readonly Item[] | undefined;
+  /** A function does its own searching and filtering. */
+  items: readonly Item[] | ((search: string, values: FilterValues) => readonly Item[]) | undefined;
+  /** What an export takes besides the search and the filters. */
+  request?: object;
   query?: ReadState;
   /** The search comes in lower case. Without this, it is looked for in the text of the cells. */
   matches?: (item: Item, search: string, values: FilterValues) => boolean;
@@ -53,12 +56,15 @@ interface FromItems<Item> extends Common<Item> {
 
 function useNarrowing({ name, filters = [] }: Common<never>) {
   const [typed, setTyped] = useState('');
-  return { ...useFilters(name, filters), typed, setTyped, q: useDebounced(typed.trim()) };
+  return { ...useFilters(name, filters), typed, setTyped };
 }
+
+type Narrowing = ReturnType<typeof useNarrowing> & { q: string };
 
 /** A whole list screen: search, remembered filters, paging, every state, and a table on a desk. */
 export function RecordList<R extends ListRoute>({ route, request, toRequest, ...list }: FromRoute<R>) {
-  const narrowing = useNarrowing(list);
+  const typing = useNarrowing(list);
+  const narrowing = { ...typing, q: useDebounced(typing.typed.trim()) };
   const chosen = Object.entries(toRequest?.(narrowing.values) ?? narrowing.values).filter(
     ([, value]) => value !== undefined,
   );
@@ -78,8 +84,9 @@ export function RecordList<R extends ListRoute>({ route, request, toRequest, ...
 }
 
 /** The same screen over items that are already on the device. */
-export function ItemList<Item>({ items = [], matches, ...list }: FromItems<Item>) {
-  const narrowing = useNarrowing(list);
+export function ItemList<Item>({ items = [], matches, request, ...list }: FromItems<Item>) {
+  const typing = useNarrowing(list);
+  const narrowing = { ...typing, q: useDeferredValue(typing.typed.trim()) };
   const { values, q } = narrowing;
   const search = q.toLowerCase();
   const inCells = (item: Item) =>
@@ -87,13 +94,16 @@ export function ItemList<Item>({ items = [], matches, ...list }: FromItems<Item>
       const shown = cell(item);
       return typeof shown === 'string' && shown.toLowerCase().includes(search);
     });
-  const shown = items.filter((item) => (matches ? matches(item, search, values) : !search || inCells(item)));
-  return <ListFrame {...list} narrowing={narrowing} items={shown} wanted={{ ...values, q }} />;
+  const shown =
+    typeof items === 'function'
+      ? items(search, values)
+      : items.filter((item) => (matches ? matches(item, search, values) : !search || inCells(item)));
+  return <ListFrame {...list} narrowing={narrowing} items={shown} wanted={{ ...request, ...values, q }} />;
 }
 
 interface FrameProps<Item>
   extends Common<Item>, Pick<LinesListProps<Item>, 'items' | 'query' | 'after' | 'onEndReached'> {
-  narrowing: ReturnType<typeof useNarrowing>;
+  narrowing: Narrowing;
   wanted: object;
 }
 

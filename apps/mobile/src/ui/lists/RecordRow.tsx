@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { Text, Words } from '../Text';
 import { space, TARGET, useColors } from '../theme';
 import { sizeOf, type Column } from './columns';
@@ -92,7 +93,7 @@ interface Props<Item> extends CellsProps<Item> {
   checkbox?: ReactNode;
 }
 
-export function RecordRow<Item>({ asTable, highlighted, checkbox, ...cells }: Props<Item>) {
+function PlainRow<Item>({ asTable, highlighted, checkbox, ...cells }: Props<Item>) {
   const colors = useColors();
   const look = (lit?: boolean) => [
     styles.row,
@@ -123,6 +124,12 @@ export function RecordRow<Item>({ asTable, highlighted, checkbox, ...cells }: Pr
     </Pressable>
   );
 }
+
+/** A list that keeps its `columns` from one render to the next redraws only the rows that changed. */
+export const RecordRow = memo(
+  PlainRow,
+  ({ item: before, ...rest }, { item, ...next }) => shallow(before, item) && shallow(rest, next),
+) as typeof PlainRow;
 
 export function TableHead({ columns, checkbox }: { columns: readonly Column<never>[]; checkbox?: ReactNode }) {
   const colors = useColors();

@@ -14,6 +14,8 @@ export interface Filter {
   kind?: 'menu' | 'tabs' | 'toggle' | 'date' | 'link';
   options?: readonly Option[];
   initial?: string;
+  /** What a menu calls no choice, where that is not "All". */
+  unset?: string;
 }
 
 export type FilterValues = Record<string, string | undefined>;

@@ -6,7 +6,7 @@ import { cancelOrder, closeOrder, rejectOrder } from './end-order';
 import { flagShortOrders } from './flag-short-orders';
 import { orderPlaced, placeOrder } from './place-order';
 import { quoteOrder } from './quote-order';
-import { getOrder, listOrders } from './read-orders';
+import { getOrder, getOrders, listOrders } from './read-orders';
 import { ordersExport } from './orders-export';
 
 export { recordArrival, recordDispatch } from './fulfilment';
@@ -20,6 +20,7 @@ export const orders: Feature = {
     command(orderingRoutes.place, placeOrder),
     query(orderRoutes.list, listOrders),
     query(orderRoutes.get, getOrder),
+    query(orderRoutes.details, getOrders),
     command(orderRoutes.approve, approveOrder),
     command(orderRoutes.reject, rejectOrder),
     command(orderRoutes.cancel, cancelOrder),

@@ -1,5 +1,5 @@
 import { found, type Input } from '@dms/domain/core';
-import { openStatuses, type Order, type OrderDetail, type orderRoutes } from '@dms/domain/orders';
+import { openStatuses, type OrderDetail, type orderRoutes } from '@dms/domain/orders';
 import { expressionBuilder, sql } from 'kysely';
 import type { Reader } from '../../platform/commands';
 import { anyOf, matches, pageBy, type Db } from '../../platform/database';
@@ -29,17 +29,23 @@ function matchesSearch({ db, caller }: Reader, q: string) {
   return eb.or([eb('buyerOrgId', 'in', named), eb('sellerOrgId', 'in', named)]);
 }
 
-async function linesByOrder(db: Db, orderIds: string[]): Promise<Map<string, Order['lines']>> {
-  const grouped = new Map(orderIds.map((id): [string, Order['lines']] => [id, []]));
-  const lines = await db
+function byOrder<Part extends { orderId: string }>(parts: Part[]): (orderId: string) => Part[] {
+  const grouped = new Map<string, Part[]>();
+  for (const part of parts) {
+    if (!grouped.has(part.orderId)) grouped.set(part.orderId, []);
+    grouped.get(part.orderId)?.push(part);
+  }
+  return (orderId) => grouped.get(orderId) ?? [];
+}
+
+const idsOf = (orders: { id: string }[]) => orders.map(({ id }) => id);
+
+const pricedLinesOf = (db: Db, orderIds: string[]) =>
+  db
     .selectFrom('orderLines')
     .select(['orderId', 'productId', 'qty', 'freeQty', 'price', 'discount', 'tax'])
     .where(anyOf('orderId', orderIds))
-    .orderBy('position')
-    .execute();
-  for (const line of lines) grouped.get(line.orderId)?.push(line);
-  return grouped;
-}
+    .orderBy('position');
 
 export async function listOrders(reader: Reader, input: Input<typeof orderRoutes.list>) {
   const { kind, direction, status, open, buyerOrgId, q } = input;
@@ -52,31 +58,38 @@ export async function listOrders(reader: Reader, input: Input<typeof orderRoutes
   if (direction)
     orders = orders.where(direction === 'incoming' ? 'sellerOrgId' : 'buyerOrgId', '=', reader.caller.orgId);
   const page = await pageBy(orders, input, ['orders.id']);
-  const lines = input.withLines
-    ? await linesByOrder(
-        reader.db,
-        page.items.map(({ id }) => id),
-      )
-    : undefined;
-  return { ...page, items: page.items.map((order) => ({ ...order, lines: lines?.get(order.id) ?? [] })) };
+  const linesOf = byOrder(input.withLines ? await pricedLinesOf(reader.db, idsOf(page.items)).execute() : []);
+  return { ...page, items: page.items.map((order) => ({ ...order, lines: linesOf(order.id) })) };
 }
 
-export async function getOrder(reader: Reader, { id }: { id: string }): Promise<OrderDetail> {
-  const order = found(await visibleOrders(reader).where('orders.id', '=', id).executeTakeFirst());
-  const lines = await reader.db
-    .selectFrom('orderLines')
+/** Leaves out those that the caller may not see. */
+export async function getOrders(reader: Reader, { ids }: { ids: string[] }): Promise<{ orders: OrderDetail[] }> {
+  const heads = await visibleOrders(reader).where(anyOf('orders.id', ids)).execute();
+  const lines = await pricedLinesOf(reader.db, idsOf(heads))
     .innerJoin('products', 'products.id', 'productId')
-    .selectAll('orderLines')
-    .select(['sku', 'name', 'unit', 'caseSize'])
-    .where('orderId', '=', id)
-    .orderBy('position')
+    .select([
+      'sentPieces',
+      'askedQty',
+      'schemeId',
+      'offers',
+      'orderLines.taxRateBps',
+      'sku',
+      'name',
+      'unit',
+      'caseSize',
+    ])
     .execute();
-  const timeline = await reader.db
+  const moves = await reader.db
     .selectFrom('orderMoves')
     .leftJoin('users', 'users.id', 'byUserId')
-    .select(['status', 'at', 'note', 'users.name as byName'])
-    .where('orderId', '=', id)
+    .select(['orderId', 'status', 'at', 'note', 'users.name as byName'])
+    .where(anyOf('orderId', idsOf(heads)))
     .orderBy('orderMoves.id')
     .execute();
-  return { ...order, lines: lines.map((line) => ({ ...line, offers: line.offers ?? [] })), timeline };
+  const linesOf = byOrder(lines.map((line) => ({ ...line, offers: line.offers ?? [] })));
+  const movesOf = byOrder(moves);
+  return { orders: heads.map((order) => ({ ...order, lines: linesOf(order.id), timeline: movesOf(order.id) })) };
 }
+
+export const getOrder = async (reader: Reader, { id }: { id: string }): Promise<OrderDetail> =>
+  found((await getOrders(reader, { ids: [id] })).orders[0]);

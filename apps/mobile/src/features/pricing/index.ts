@@ -1,0 +1,3 @@
+export { CatalogAhead, useTerritoryCopy } from './ahead';
+export { useShopfront, type Shopfront } from './shopfront';
+export { syncedCopy, useCopy } from './synced';
