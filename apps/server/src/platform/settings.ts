@@ -85,7 +85,7 @@ export function readSettings(variables: Record<string, string | undefined>) {
     bucket: env.DMS_S3_BUCKET
       ? {
           name: env.DMS_S3_BUCKET,
-          endpoint: env.DMS_S3_ENDPOINT,
+          endpoint: env.DMS_S3_ENDPOINT?.replace(/\/$/, '') ?? `https://s3.${env.DMS_S3_REGION}.amazonaws.com`,
           region: env.DMS_S3_REGION,
           credentials: { accessKeyId: env.DMS_S3_ACCESS_KEY ?? '', secretAccessKey: env.DMS_S3_SECRET_KEY ?? '' },
         }

@@ -47,7 +47,7 @@ export class ValueList {
 
 export const quoted = (name: string): string => `"${name}"`;
 
-const OUTAGE = /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|08|57P|53300|SQLITE_BUSY)/;
+const OUTAGE = /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|08|57P|53300|SQLITE_BUSY|SQLITE_IOERR)/;
 
 /** The database is down, restarting or overrun. The PostgreSQL driver gives a lost connection no code. */
 export function isOutage(error: unknown): boolean {

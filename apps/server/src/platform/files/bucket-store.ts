@@ -1,30 +1,22 @@
-import { DeleteObjectCommand, GetObjectCommand, PutObjectCommand, S3Client } from '@aws-sdk/client-s3';
+import { AwsClient } from 'aws4fetch';
 import type { Settings } from '../settings';
 import type { FileStore } from './file-store';
 
+const ANSWER_WITHIN_MS = 30_000;
+
 /** An S3-compatible store, which several servers can share. */
-export function bucketStore({
-  name: Bucket,
-  endpoint,
-  region,
-  credentials,
-}: NonNullable<Settings['bucket']>): FileStore {
-  const client = new S3Client({
-    endpoint,
-    region,
-    credentials,
-    // Stores other than Amazon's seldom have a host name for each bucket, or its newer checksums.
-    forcePathStyle: endpoint !== undefined,
-    requestChecksumCalculation: 'WHEN_REQUIRED',
-    requestHandler: { connectionTimeout: 5_000, socketTimeout: 30_000 },
-  });
+export function bucketStore({ name, endpoint, region, credentials }: NonNullable<Settings['bucket']>): FileStore {
+  const client = new AwsClient({ ...credentials, region, service: 's3', retries: 3 });
+  async function send(method: string, key: string, body?: Uint8Array): Promise<Buffer> {
+    const signal = AbortSignal.timeout(ANSWER_WITHIN_MS);
+    const response = await client.fetch(`${endpoint}/${name}/${encodeURIComponent(key)}`, { method, body, signal });
+    const bytes = Buffer.from(await response.arrayBuffer());
+    if (response.ok) return bytes;
+    throw Object.assign(new Error(`The bucket answered ${response.status} to ${method} ${key}`), { code: 'BUCKET' });
+  }
   return {
-    put: async (Key, Body) => void (await client.send(new PutObjectCommand({ Bucket, Key, Body }))),
-    async get(Key) {
-      const { Body } = await client.send(new GetObjectCommand({ Bucket, Key }));
-      if (!Body) throw new Error(`The store has no content for ${Key}`);
-      return Buffer.from(await Body.transformToByteArray());
-    },
-    remove: async (Key) => void (await client.send(new DeleteObjectCommand({ Bucket, Key }))),
+    put: async (key, bytes) => void (await send('PUT', key, bytes)),
+    get: (key) => send('GET', key),
+    remove: async (key) => void (await send('DELETE', key)),
   };
 }
