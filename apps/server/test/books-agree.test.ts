@@ -1,16 +1,32 @@
 import { bookRoutes, gstr1Sections } from '@dms/domain/accounting';
 import { addDays, share, sumBy } from '@dms/domain/core';
+import { deliveryRoutes } from '@dms/domain/deliveries';
+import { disputeRoutes } from '@dms/domain/disputes';
 import { documentRoutes } from '@dms/domain/documents';
 import { amountOf, piecesOf } from '@dms/domain/pricing';
-import { invoiceRoutes } from '@dms/domain/receivables';
+import { accountRoutes, ageBands, invoiceRoutes, type Ageing } from '@dms/domain/receivables';
 import { dashboardRoute } from '@dms/domain/reports';
+import { returnRoutes } from '@dms/domain/returns';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { accountBetween } from './support/accounts';
 import { gstinIn, gstr1Of, legsOf, paise, registeredSeller, tallyOf, textOf } from './support/books';
 import { openWorld } from './support/world';
 
 const skus = ['biscuit', 'detergent', 'paneer'];
 const percent = fc.integer({ min: 0, max: 100 });
+
+const sequels = [
+  'return',
+  'earlierReturn',
+  'overturn',
+  'receipt',
+  'advance',
+  'bounce',
+  'setOff',
+  'refund',
+  'writeOff',
+] as const;
 
 const sale = fc.record({
   shop: fc.nat(3),
@@ -21,9 +37,16 @@ const sale = fc.record({
   /** Paying first leaves a shortage's credit on account. */
   paysFirst: fc.boolean(),
   daysOnTheRoad: fc.nat(9),
+  /** What else happens on the shop's account, each to some percent of what it could. */
+  then: fc.array(fc.tuple(fc.constantFrom(...sequels), fc.integer({ min: 1, max: 100 })), {
+    minLength: 1,
+    maxLength: 5,
+  }),
 });
 
 const trades = fc.sample(fc.array(sale, { minLength: 12, maxLength: 20 }), { seed: 20_270_401, numRuns: 5 });
+
+const OPENING = 1_234_56;
 
 async function trade(sales: (typeof trades)[number]) {
   const world = await openWorld({ at: '2027-03-01T10:00:00+05:30' });
@@ -36,8 +59,22 @@ async function trade(sales: (typeof trades)[number]) {
     await addShop('Shop 2'),
     await addShop('Shop 3', { stateCode: '30' }),
   ];
-  for (const { shop, quantities, sentPercent, arrivedPercent, paidPercent, paysFirst, daysOnTheRoad } of sales) {
-    const buyer = shops[shop]!;
+  // Money alone, counted here as it changes hands: what each shop has paid or been let off, less what it got back.
+  const tills = shops.map(() => ({ settled: 0, cheques: [] as { id: string; amount: number }[] }));
+  const totals = { writtenOff: 0, creditedOnEarlierBills: 0 };
+  for (const [index, shop] of shops.entries()) {
+    await accountBetween(world, seller, shop).opening('OLD-1', '2027-01-15', OPENING, { inBuyersFavour: index === 3 });
+    tills[index]!.settled += index === 3 ? OPENING : 0;
+  }
+  const happened = new Set<string>();
+
+  for (const { shop, quantities, sentPercent, arrivedPercent, paidPercent, paysFirst, daysOnTheRoad, then } of sales) {
+    const [buyer, till] = [shops[shop]!, tills[shop]!];
+    const account = accountBetween(world, seller, buyer);
+    const bank = (payment: { id: string; amount: number }) => {
+      till.cheques.push(payment);
+      till.settled += payment.amount;
+    };
     const order = await world.approvedOrder(
       Object.fromEntries(quantities.map((qty, at) => [skus[at]!, qty])),
       buyer,
@@ -50,7 +87,7 @@ async function trade(sales: (typeof trades)[number]) {
     await world.travelTo(`${addDays(world.today(), daysOnTheRoad)}T23:50:00+05:30`);
     const pay = async () => {
       const amount = share((await seller.invoice(note)).balance, paidPercent, 100);
-      if (amount > 0) await seller.pay(note, amount);
+      if (amount > 0) bank(await seller.pay(note, amount));
     };
     if (paysFirst) await pay();
     await buyer.receive(
@@ -59,22 +96,71 @@ async function trade(sales: (typeof trades)[number]) {
       'Short',
     );
     if (!paysFirst) await pay();
+
+    for (const [sequel, part] of then) {
+      const some = (whole: number) => Math.max(1, share(whole, part, 100));
+      const { outstanding, onAccount, openBills } = await account.read();
+      const [line] = (await seller.call(returnRoutes.returnable, { id: note.invoiceId })).lines;
+      const { disputeId, status } = await seller.call(deliveryRoutes.get, { id: note.id });
+      const [cheque, bill] = [till.cheques[some(till.cheques.length) - 1], openBills[0]];
+      if (sequel === 'return' && line) {
+        const lines = [{ productId: line.productId, qty: some(line.left), condition: 'damaged' as const }];
+        await seller.call(returnRoutes.record, { id: note.invoiceId, reason: 'Crushed', lines });
+      } else if (sequel === 'earlierReturn') {
+        const lines = world
+          .lines({ detergent: part })
+          .map((goods) => ({ ...goods, price: 33_33, condition: 'expired' as const }));
+        const earlierBill = { number: 'OLD-2', date: '2027-01-10' };
+        const { amount } = await seller.call(returnRoutes.recordEarlier, {
+          buyerOrgId: buyer.orgId,
+          earlierBill,
+          reason: 'Old',
+          lines,
+        });
+        totals.creditedOnEarlierBills += amount;
+        till.settled += amount;
+      } else if (sequel === 'overturn' && status === 'ReceivedWithShortage' && !disputeId) {
+        const { id } = await seller.call(disputeRoutes.contest, { id: note.id, reason: 'Signed for' });
+        await world.admin.call(disputeRoutes.overturn, { id, reason: 'Signed for' });
+      } else if (sequel === 'receipt') bank(await account.receive(some(2 * outstanding)));
+      else if (sequel === 'advance') bank(await account.receive(some(5_000_00), { bills: [] }));
+      else if (sequel === 'bounce' && cheque) {
+        till.cheques = till.cheques.filter((other) => other !== cheque);
+        till.settled -= (await account.bounce(cheque)).amount;
+      } else if (sequel === 'setOff' && onAccount > 0 && bill) await account.setOff();
+      else if (sequel === 'refund' && onAccount > 0) till.settled -= (await account.refund(some(onAccount))).amount;
+      else if (sequel === 'writeOff' && bill) {
+        const { amount } = await seller.call(accountRoutes.writeOff, {
+          id: bill.id,
+          amount: some(bill.balance),
+          reason: 'Let off',
+        });
+        totals.writtenOff += amount;
+        till.settled += amount;
+      } else continue;
+      happened.add(sequel);
+    }
   }
-  return { seller, shops };
+  expect(happened.size).toBeGreaterThan(sequels.length / 2);
+  return { world, seller, shops, tills, ...totals };
 }
 
+const aged = (ageing: Ageing) => sumBy(ageBands, ({ key }) => ageing[key]);
+
 it.each(trades.map((sales) => [sales]))(
-  'random trade %#: the dashboard, statements, GSTR-1 and Tally agree to the paisa',
+  'random trade %#: the dashboard, statements, ageing, GSTR-1 and Tally agree to the paisa',
   async (sales) => {
-    const { seller, shops } = await trade(sales);
-    const invoices = await seller.all(invoiceRoutes.list, {});
+    const { world, seller, shops, tills, writtenOff, creditedOnEarlierBills } = await trade(sales);
+    // A bill for a bounced refund restates money, and sells nothing.
+    const invoices = (await seller.all(invoiceRoutes.list, {})).filter(({ kind }) => kind !== 'bounce');
     expect(amountOf((await seller.call(bookRoutes.summary, {})).sales)).toBe(
-      sumBy(invoices, (one) => one.amount - one.credited),
+      sumBy(invoices, (one) => (one.kind === 'opening' ? 0 : one.amount - one.credited)) - creditedOnEarlierBills,
     );
     const { sales: booked } = await seller.call(bookRoutes.summary, {});
     expect(await seller.call(dashboardRoute, { days: 366 })).toMatchObject({
       sales: amountOf(booked),
       revenue: booked.taxable,
+      receivable: aged(await seller.call(accountRoutes.ageing, {})),
     });
 
     for (const range of [{}, { to: '2027-03-31' }, { from: '2027-04-01', to: '2027-04-30' }]) {
@@ -114,9 +200,14 @@ it.each(trades.map((sales) => [sales]))(
     }
 
     const sellersBooks = await tallyOf(seller);
+    expect(sellersBooks.balanceOf('Balances Written Off') + writtenOff).toBe(0);
     for (const [index, shop] of shops.entries()) {
       const own = invoices.filter(({ buyerOrgId }) => buyerOrgId === shop.orgId);
-      const owed = sumBy(own, ({ amount, paid, credited }) => amount - paid - credited);
+      const owed = sumBy(own, ({ amount, credited }) => amount - credited) - tills[index]!.settled;
+      const account = accountBetween(world, seller, shop);
+      const { ageing, onAccount } = await account.read(shop);
+      expect(aged(ageing) - onAccount).toBe(owed);
+      expect((await account.statement())[0]?.balance).toBe(owed);
       const statement = await textOf(
         shop.download(documentRoutes.statement, { sellerOrgId: seller.orgId, buyerOrgId: shop.orgId }),
       );

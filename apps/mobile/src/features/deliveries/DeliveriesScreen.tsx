@@ -1,6 +1,8 @@
-import { deliveryRoutes, noteStatuses } from '@dms/domain/deliveries';
-import { navigate, useCommonText, useFormat, useMe } from '../../platform';
+import { deliveryRoutes, noteStatuses, noteStatusNames } from '@dms/domain/deliveries';
+import { navigate, useCommonText, useFormat } from '../../platform';
 import { RecordList } from '../../ui';
+import { usePartyColumn } from '../receivables';
+import { DeliveryView } from './DeliveryScreen';
 import { NoteShield } from './NoteShield';
 import { useText } from './strings';
 
@@ -8,10 +10,10 @@ export default function DeliveriesScreen() {
   const t = useText();
   const common = useCommonText();
   const f = useFormat();
-  const { orgId } = useMe();
   return (
     <RecordList
       name="deliveries"
+      exportAs="deliveries"
       route={deliveryRoutes.list}
       request={{}}
       filters={[
@@ -20,19 +22,20 @@ export default function DeliveriesScreen() {
           label: t('view'),
           options: (['incoming', 'outgoing'] as const).map((value) => ({ value, label: t(value) })),
         },
-        { name: 'status', label: common('status'), options: noteStatuses.map((value) => ({ value, label: t(value) })) },
+        {
+          name: 'status',
+          label: common('status'),
+          options: noteStatuses.map((value) => ({ value, label: f.phrase(noteStatusNames[value]) })),
+        },
       ]}
       columns={[
         { title: t('note'), cell: (note) => note.number },
-        {
-          title: `${common('buyer')} / ${common('seller')}`,
-          cell: (note) => (note.buyerOrgId === orgId ? note.sellerName : note.buyerName),
-          flex: 2,
-        },
+        usePartyColumn(),
         { title: common('date'), cell: (note) => f.date(note.dispatchedAt) },
         { title: common('status'), cell: (note) => <NoteShield status={note.status} />, phone: 'status' },
       ]}
       onOpen={({ id }) => navigate('Delivery', { id })}
+      detail={({ id }) => <DeliveryView id={id} />}
       empty={{ title: t('none'), message: t('noneHint') }}
     />
   );

@@ -1,81 +1,91 @@
-import { deliveryRefusals, deliveryRoutes, type DeliveryDetail } from '@dms/domain/deliveries';
+import { deliveryRefusals, deliveryRoutes, type DeliveryDetail, type DeliveryLine } from '@dms/domain/deliveries';
 import { useState } from 'react';
-import { replace, useCommand, useCommonText, useFormat, useParams, useRead } from '../../platform';
-import { Actions, Board, Button, Field, Input, LinesList, Loaded, Stack } from '../../ui';
+import { replace, useCommand, useFormat, useMe, useParams, useRead } from '../../platform';
+import { Actions, Banner, Board, Button, Field, Inline, Input, LinesList, Loaded, Stack, Text } from '../../ui';
 import { PhotoField } from '../uploads';
 import { useText } from './strings';
-import { usePieceCounts } from './usePieceCounts';
-
-type Line = DeliveryDetail['lines'][number];
+import { useGoodsColumns } from './useGoodsColumns';
+import { lineKey, lineName, useKeepTyped, usePieceCounts } from './usePieceCounts';
 
 function GrnForm({ note }: { note: DeliveryDetail }) {
   const t = useText();
-  const common = useCommonText();
   const f = useFormat();
-  const { countOf, inputFor, areValid } = usePieceCounts(note.lines, (line) => line.sentQty);
+  const isOnBehalf = note.sellerOrgId === useMe().orgId;
+  const received = usePieceCounts(note.lines, (line) => line.sentQty);
+  const missingOf = (line: DeliveryLine) => line.sentQty - received.countOf(line);
+  const lacking = note.lines.filter((line) => missingOf(line) > 0);
+  const refused = usePieceCounts(lacking, missingOf, { startOf: () => null });
   const [reasons, setReasons] = useState<Record<string, string>>({});
   const [photos, setPhotos] = useState<Record<string, string | null>>({});
   const [wasTried, setTried] = useState(false);
-  const receive = useCommand(deliveryRoutes.receive, { onDone: ({ id }) => replace('Delivery', { id }) });
-  const isShort = (line: Line) => countOf(line) < line.sentQty;
-  const lacksReason = (line: Line) => isShort(line) && !reasons[line.productId]?.trim();
+  const leave = useKeepTyped(received.isChanged);
+  const receive = useCommand(deliveryRoutes.receive, { onDone: ({ id }) => leave(() => replace('Delivery', { id })) });
+  const lacksReason = (line: DeliveryLine) => missingOf(line) > 0 && !reasons[lineKey(line)]?.trim();
 
   function post() {
     setTried(true);
-    if (!areValid(lacksReason)) return;
+    if (!received.areValid(lacksReason) || !refused.areValid()) return;
     const lines = note.lines.map((line) => ({
       productId: line.productId,
-      receivedQty: countOf(line),
-      shortageReason: reasons[line.productId],
-      photoId: photos[line.productId],
+      batchNo: line.batchNo,
+      receivedQty: received.countOf(line),
+      ...(missingOf(line) > 0 && {
+        refusedQty: refused.countOf(line),
+        shortageReason: reasons[lineKey(line)],
+        photoId: photos[lineKey(line)],
+      }),
     }));
     void receive.run({ id: note.id, lines });
+  }
+
+  function explanation(line: DeliveryLine) {
+    const [key, name] = [lineKey(line), lineName(line)];
+    const error = wasTried && lacksReason(line) ? f.phrase(deliveryRefusals.shortageNeedsReason().sentence) : undefined;
+    return (
+      <Stack gap="sm">
+        <Field label={t('shortage')} error={error}>
+          <Input
+            label={t('reasonOf', { name })}
+            value={reasons[key] ?? ''}
+            onChangeText={(reason) => setReasons((before) => ({ ...before, [key]: reason }))}
+          />
+        </Field>
+        <Inline gap="lg">
+          <Stack grow>
+            <Text variant="small">{t('refusedHint', { missing: f.pieces(missingOf(line), line.caseSize) })}</Text>
+          </Stack>
+          {refused.inputFor(line, t('refusedOf', { name }))}
+        </Inline>
+        <PhotoField
+          label={t('photo')}
+          optional
+          value={photos[key]}
+          onChange={(id) => setPhotos((before) => ({ ...before, [key]: id }))}
+        />
+      </Stack>
+    );
   }
 
   return (
     <LinesList
       items={note.lines}
-      keyOf={(line) => line.productId}
-      header={<Board label={note.sellerName} value={note.number} note={t('grnHint')} />}
+      keyOf={lineKey}
+      header={
+        <Stack>
+          <Board label={isOnBehalf ? note.buyerName : note.sellerName} value={note.number} note={t('grnHint')} />
+          {isOnBehalf && <Banner tone="info" message={t('onBehalfHint', { name: note.buyerName })} />}
+        </Stack>
+      }
       columns={[
-        { title: common('product'), cell: (line) => line.name, flex: 2 },
+        ...useGoodsColumns(note.lines),
         { title: t('sent'), cell: (line) => f.pieces(line.sentQty, line.caseSize), phone: 'fact', align: 'right' },
         {
-          title: t('Received'),
-          cell: (line) => inputFor(line, t('receivedOf', { name: line.name })),
+          title: t('received'),
+          cell: (line) => received.inputFor(line, t('receivedOf', { name: lineName(line) })),
           phone: 'value',
           width: 130,
         },
-        {
-          title: t('shortage'),
-          phone: 'below',
-          flex: 2,
-          cell: (line) =>
-            isShort(line) && (
-              <Stack gap="sm">
-                <Field
-                  label={t('shortage')}
-                  error={
-                    wasTried && lacksReason(line)
-                      ? f.phrase(deliveryRefusals.shortageNeedsReason().sentence)
-                      : undefined
-                  }
-                >
-                  <Input
-                    label={t('reasonOf', { name: line.name })}
-                    value={reasons[line.productId] ?? ''}
-                    onChangeText={(reason) => setReasons((before) => ({ ...before, [line.productId]: reason }))}
-                  />
-                </Field>
-                <PhotoField
-                  label={t('photo')}
-                  optional
-                  value={photos[line.productId]}
-                  onChange={(id) => setPhotos((before) => ({ ...before, [line.productId]: id }))}
-                />
-              </Stack>
-            ),
-        },
+        { title: t('shortage'), phone: 'below', flex: 3, cell: (line) => missingOf(line) > 0 && explanation(line) },
       ]}
       footer={
         <Actions>

@@ -1,9 +1,9 @@
-import type { NoteStatus } from '@dms/domain/deliveries';
+import { noteStatusNames, type NoteStatus } from '@dms/domain/deliveries';
+import { useFormat } from '../../platform';
 import { Shield } from '../../ui';
-import { useText } from './strings';
 
-const tones = { Dispatched: 'info', Received: 'good', ReceivedWithShortage: 'warn' } as const;
+const tones = { Dispatched: 'info', Received: 'good', ReceivedWithShortage: 'warn', TakenBack: 'muted' } as const;
 
 export function NoteShield({ status }: { status: NoteStatus }) {
-  return <Shield tone={tones[status]} label={useText()(status)} />;
+  return <Shield tone={tones[status]} label={useFormat().phrase(noteStatusNames[status])} />;
 }

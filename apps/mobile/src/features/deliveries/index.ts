@@ -1,8 +1,10 @@
 import { who } from '@dms/domain/core';
-import { mdiTruckOutline } from '@mdi/js';
+import { mdiScaleBalance, mdiTruckOutline } from '@mdi/js';
 import { defineFeature } from '../../platform';
 
 export { NoteShield } from './NoteShield';
+export { useGoodsColumns } from './useGoodsColumns';
+export { lineKey, lineName, useKeepTyped, usePieceCounts } from './usePieceCounts';
 
 declare global {
   interface Screens {
@@ -10,7 +12,8 @@ declare global {
     Delivery: { id: string };
     Dispatch: { orderId: string };
     Grn: { id: string };
-    Disputes: undefined;
+    Contest: { id: string };
+    Disputes: { status?: string } | undefined;
     Dispute: { id: string };
   }
 }
@@ -37,6 +40,27 @@ export const deliveriesFeature = defineFeature({
       roles: who.sellers,
       parent: 'Orders',
       load: () => import('./DispatchScreen'),
+    },
+    Disputes: {
+      path: 'disputes',
+      title: ['Shortage disputes', 'कमी के विवाद'],
+      roles: who.traders,
+      menu: { group: 'trade', icon: mdiScaleBalance, roles: who.sellers },
+      load: () => import('./DisputesScreen'),
+    },
+    Dispute: {
+      path: 'disputes/:id',
+      title: ['Shortage dispute', 'कमी का विवाद'],
+      roles: who.traders,
+      parent: 'Disputes',
+      load: () => import('./DisputeScreen'),
+    },
+    Contest: {
+      path: 'deliveries/:id/contest',
+      title: ['Contest the shortage', 'कमी पर आपत्ति करें'],
+      roles: who.sellers,
+      parent: 'Deliveries',
+      load: () => import('./ContestScreen'),
     },
     Grn: {
       path: 'deliveries/:id/grn',

@@ -134,7 +134,7 @@ function Invoice({ invoice, query }: { invoice: InvoiceDetail; query: ReadState 
             title: common('quantity'),
             cell: ({ qty, freeQty, caseSize }) =>
               freeQty > 0
-                ? t('plusFree', { qty: f.pieces(qty, caseSize), free: f.count(freeQty) })
+                ? common('plusFree', { qty: f.pieces(qty, caseSize), free: f.count(freeQty) })
                 : f.pieces(qty, caseSize),
             phone: 'fact',
             align: 'right',

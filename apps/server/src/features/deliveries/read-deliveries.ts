@@ -1,7 +1,7 @@
 import { found, type Input } from '@dms/domain/core';
-import type { DeliveryDetail, deliveryRoutes } from '@dms/domain/deliveries';
+import type { DeliveryDetail, DeliveryLine, deliveryRoutes } from '@dms/domain/deliveries';
 import type { Reader } from '../../platform/commands';
-import { matches, pageBy, total } from '../../platform/database';
+import { matches, pageBy, type Db } from '../../platform/database';
 import { visibleTrade } from '../access';
 
 const visibleNotes = ({ db, caller }: Reader) =>
@@ -15,24 +15,35 @@ const visibleNotes = ({ db, caller }: Reader) =>
 
 export function listDeliveries(reader: Reader, input: Input<typeof deliveryRoutes.list>) {
   const { orderId, status, direction, q } = input;
-  let notes = visibleNotes(reader).where(matches(q, ['number', 'buyer.name']));
+  let notes = visibleNotes(reader).where(matches(q, ['number', 'buyer.name', 'seller.name']));
   if (orderId) notes = notes.where('orderId', '=', orderId);
   if (status) notes = notes.where('status', '=', status);
   if (direction) notes = notes.where(direction === 'incoming' ? 'buyerOrgId' : 'sellerOrgId', '=', reader.caller.orgId);
   return pageBy(notes, input, ['deliveryNotes.id']);
 }
 
-export async function getDelivery(reader: Reader, { id }: { id: string }): Promise<DeliveryDetail> {
-  const note = found(await visibleNotes(reader).where('deliveryNotes.id', '=', id).executeTakeFirst());
-  const label = ['productId', 'sku', 'name', 'unit', 'caseSize'] as const;
-  const lines = await reader.db
-    .selectFrom('deliveryLines')
-    .innerJoin('products', 'products.id', 'productId')
-    .select([...label, total('sentQty').as('sentQty'), total('receivedQty').as('receivedQty')])
-    .select((eb) => [eb.fn.max('shortageReason').as('shortageReason'), eb.fn.max('photoId').as('photoId')])
-    .where('noteId', '=', id)
-    .groupBy([...label, 'position'])
+/** Not authorized. */
+export const findDeliveryLines = (db: Db, noteId: string): Promise<DeliveryLine[]> =>
+  db
+    .selectFrom('deliveryLines as line')
+    .innerJoin('products', 'products.id', 'line.productId')
+    .leftJoin('batches', (join) =>
+      join.onRef('batches.productId', '=', 'line.productId').onRef('batches.batchNo', '=', 'line.batchNo'),
+    )
+    .selectAll('line')
+    .select(['sku', 'name', 'unit', 'caseSize', 'expiry', 'batches.mrp'])
+    .where('noteId', '=', noteId)
     .orderBy('position')
+    .orderBy('line.batchNo')
     .execute();
-  return { ...note, lines };
+
+export async function getDelivery(reader: Reader, { id }: { id: string }): Promise<DeliveryDetail> {
+  const note = await visibleNotes(reader)
+    .select((eb) => [
+      eb.selectFrom('users').select('users.name').whereRef('users.id', '=', 'receivedByUserId').as('receivedByName'),
+      eb.selectFrom('disputes').select('disputes.id').where('noteId', '=', id).as('disputeId'),
+    ])
+    .where('deliveryNotes.id', '=', id)
+    .executeTakeFirst();
+  return { ...found(note), lines: await findDeliveryLines(reader.db, id) };
 }

@@ -104,7 +104,7 @@ export async function refund(tx: Command, { buyerOrgId, ...details }: Input<type
   );
   const [rupees, { name }] = [formatRupees(details.amount), parties.seller];
   await notify(tx, buyerOrgId, {
-    kind: 'partner',
+    kind: 'account',
     refId: parties.sellerOrgId,
     title: phrase('Money refunded', 'पैसा लौटाया गया'),
     body: phrase(`${name} paid back ${rupees}`, `${name} ने ${rupees} लौटाए`),

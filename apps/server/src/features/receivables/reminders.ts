@@ -29,8 +29,8 @@ async function remind(tx: Command, trade: Trade): Promise<void> {
   const isOne = bills.length === 1;
   const which = isOne ? phrase(first.number, first.number) : phrase(`${bills.length} bills`, `${bills.length} बिलों`);
   await notify(tx, trade.buyerOrgId, {
-    kind: 'invoice',
-    refId: first.id,
+    kind: isOne ? 'invoice' : 'account',
+    refId: isOne ? first.id : seller.id,
     title: phrase('Payment overdue', 'भुगतान का समय बीत गया'),
     body: phrase(`${due} is overdue to ${seller.name} on ${which.en}`, `${which.hi} पर ${seller.name} के ${due} बाक़ी हैं`),
   });

@@ -1,5 +1,5 @@
 import type { NoteStatus } from '@dms/domain/deliveries';
-import { idOf, initially, instant, int, nullable, oneOf, table, text } from '../../platform/database/table';
+import { bool, idOf, initially, instant, int, nullable, oneOf, table, text } from '../../platform/database/table';
 
 export const deliveryTables = {
   /** A note has one GRN, which is kept on it. */
@@ -15,6 +15,7 @@ export const deliveryTables = {
       dispatchedAt: instant,
       receivedAt: nullable(instant),
       receivedByUserId: nullable(text),
+      receivedOnBehalf: initially<boolean>(false, bool),
     },
     {
       indexes: [
