@@ -15,7 +15,7 @@ test('check 4: a new product and its stock reach the open catalog of a retailer'
   await button(admin, 'Adjust stock').click();
   await button(admin, /^Product/).click();
   await text(admin, 'Hair Oil').click();
-  await input(admin, 'Change in pieces').fill('10');
+  await input(admin, 'Quantity coming in').fill('10');
   await button(admin, 'Save').click();
   await expect(text(shop, /Available:? 10\b/)).toBeVisible();
 });

@@ -1,5 +1,6 @@
-import { networkRoutes } from '@dms/domain/network';
+import { networkRoutes, SELLERS_COUNTED_LIVE } from '@dms/domain/network';
 import { expect, it } from 'vitest';
+import { imported } from './support/sheets';
 import { openWorld, rupees } from './support/world';
 
 it('measures cover, fill rate, delivery time and overdue money', async () => {
@@ -82,4 +83,17 @@ it("shows a super stockist its branch in totals, and nothing of a sibling's", as
   await expect(sibling.call(partner, { id: distributor.orgId })).rejects.toMatchObject(refused);
   await expect(superStockist.call(partner, { id: retailer.orgId })).rejects.toMatchObject(refused);
   await expect(superStockist.call(lapsedShops, {})).rejects.toMatchObject(refused);
+});
+
+it('counts a large network each hour, and one branch or a search at once', async () => {
+  const world = await openWorld();
+  const { admin, distributor } = world;
+  const others = Array.from({ length: SELLERS_COUNTED_LIVE }, (_, index) => `Stockist ${index},SS,Goa`);
+  await imported(admin, 'partners', ['name,type,state', ...others].join('\n'));
+  await world.dispatched({ soap: 1_000 });
+  const items = [{ id: distributor.orgId, count: 1 }];
+  expect(await admin.call(networkRoutes.runningOut, { q: 'Mutha' })).toMatchObject({ items, countedHourly: false });
+  await world.travelTo('2027-04-10T12:00:00+05:30');
+  await world.runJobs();
+  expect(await admin.call(networkRoutes.runningOut, {})).toMatchObject({ items, countedHourly: true });
 });

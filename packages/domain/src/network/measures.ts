@@ -4,6 +4,9 @@ import { previousPeriod, type DateRange } from '../reports';
 /** A product with fewer days of cover than this is about to run out. */
 export const RUNNING_OUT_DAYS = 7;
 
+/** A branch with more sellers than this has what is running out counted each hour, instead of at each reading. */
+export const SELLERS_COUNTED_LIVE = 40;
+
 /** A shop that has ordered before, but not for this long, has stopped. */
 export const LAPSED_DAYS = 30;
 

@@ -84,7 +84,7 @@ export const networkRoutes = {
     path: '/network/running-out',
     summary: 'Sellers in a branch, by how many of their products have under a week of cover',
     input: ofOrg,
-    output: pageOf(sellerCount),
+    output: pageOf(sellerCount).extend({ countedHourly: z.boolean() }),
   }),
   cover: route({
     ...view,

@@ -47,7 +47,7 @@ export const stockBatch = productLabel.extend({
 });
 export type StockBatch = z.infer<typeof stockBatch>;
 
-export const batchViews = ['nearExpiry', 'unsaleable', 'countable'] as const;
+export const batchViews = ['held', 'nearExpiry', 'unsaleable', 'countable'] as const;
 
 const signedPieces = z
   .int()
@@ -165,6 +165,7 @@ export const stockRoutes = {
     summary: "Correct a batch's expiry or MRP, at every tier",
     deed: phrase('Corrected a batch', 'बैच सुधारा'),
     roles: who.admin,
+    ownerOnly: true,
     input: z.object({ batchNo: batchNumber.min(1), ...printedOnPack }),
     output: batchLabel,
   }),

@@ -1,3 +1,5 @@
+import { who } from '@dms/domain/core';
+import { mdiTrayArrowUp } from '@mdi/js';
 import { defineFeature } from '../../platform';
 
 declare global {
@@ -6,4 +8,16 @@ declare global {
   }
 }
 
-export const sheetsFeature = defineFeature({ screens: {} });
+export { FirstRunChecklist } from './FirstRunChecklist';
+
+export const sheetsFeature = defineFeature({
+  screens: {
+    Import: {
+      path: 'import',
+      title: ['Import', 'इम्पोर्ट'],
+      roles: who.everyone,
+      menu: { group: 'company', icon: mdiTrayArrowUp },
+      load: () => import('./ImportScreen'),
+    },
+  },
+});

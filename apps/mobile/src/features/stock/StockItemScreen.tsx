@@ -1,20 +1,27 @@
-import { ledgerWords, stockRoutes, type StockItem } from '@dms/domain/stock';
+import { limits } from '@dms/domain/core';
+import { byEarliestExpiry, ledgerWords, stockRoutes, type StockBatch, type StockItem } from '@dms/domain/stock';
 import { useState } from 'react';
 import { navigate, useCommonText, useFormat, useMe, usePages, useParams, useRead } from '../../platform';
 import {
   Actions,
   Board,
   Button,
+  ExportButton,
   Fact,
   FormDialog,
+  Inline,
   LinesList,
   Loaded,
   PiecesField,
   Section,
   Stack,
+  Table,
+  Text,
   useCommandForm,
 } from '../../ui';
 import { AdjustDialog } from './AdjustDialog';
+import { BatchActions } from './BatchActions';
+import { useBatchColumns } from './batches';
 import { LevelShield } from './LevelShield';
 import { useText } from './strings';
 
@@ -40,7 +47,12 @@ export default function StockItemScreen() {
   const { productId, orgId = me.orgId } = useParams<'StockItem'>();
   const query = useRead(stockRoutes.get, { productId, orgId });
   const ledger = usePages(stockRoutes.ledger, { productId, orgId });
+  const batches = usePages(stockRoutes.batches, { productId, orgId, limit: limits.pageSize }).items;
+  const batchColumns = useBatchColumns();
+  const [batch, setBatch] = useState<StockBatch>();
   const [dialog, setDialog] = useState<'adjust' | 'reorder'>();
+  const signed = (pieces: number, { caseSize }: StockItem) =>
+    pieces === 0 ? '' : `${pieces > 0 ? '+' : ''}${f.pieces(pieces, caseSize)}`;
   const close = () => setDialog(undefined);
   return (
     <Loaded query={query}>
@@ -56,7 +68,7 @@ export default function StockItemScreen() {
               type !== 'Adjust' && navigate(type === 'Return' ? 'Invoice' : 'Delivery', { id: refId })
             }
             header={
-              <Stack>
+              <Stack gap="lg">
                 <Board
                   label={t('available')}
                   value={f.pieces(item.available, item.caseSize)}
@@ -68,15 +80,33 @@ export default function StockItemScreen() {
                     <Fact key={figure} label={t(figure)} value={f.pieces(item[figure], item.caseSize)} />
                   ))}
                 </Section>
+                {batches.some(({ batchNo, unsaleable }) => batchNo || unsaleable > 0) && (
+                  <Section title={t('batches')} flush>
+                    <Table items={[...batches].sort(byEarliestExpiry)} columns={batchColumns} onOpen={setBatch} />
+                  </Section>
+                )}
+                <Inline spread>
+                  <Text variant="heading" role="heading" aria-level={2}>
+                    {t('ledger')}
+                  </Text>
+                  <ExportButton name="stock-ledger" request={{ productId, orgId }} />
+                </Inline>
               </Stack>
             }
             columns={[
               { title: t('movement'), cell: (entry) => f.phrase(ledgerWords[entry.reason ?? entry.type]) },
               { title: common('date'), cell: (entry) => f.instant(entry.at) },
+              { title: t('batch'), cell: (entry) => entry.batchNo, phone: 'fact' },
               { title: t('by'), cell: (entry) => entry.byName ?? '' },
               {
-                title: common('quantity'),
-                cell: ({ qty }) => `${qty > 0 ? '+' : ''}${f.count(qty)}`,
+                title: t('unsaleable'),
+                cell: ({ unsaleableQty }) => signed(unsaleableQty, item),
+                phone: 'fact',
+                align: 'right',
+              },
+              {
+                title: t('onHand'),
+                cell: ({ qty }) => signed(qty, item),
                 phone: 'value',
                 align: 'right',
               },
@@ -90,7 +120,8 @@ export default function StockItemScreen() {
               )
             }
           />
-          {dialog === 'adjust' && <AdjustDialog orgId={orgId} productId={productId} onClose={close} />}
+          {dialog === 'adjust' && <AdjustDialog orgId={orgId} product={item} onClose={close} />}
+          {batch && <BatchActions inLedger batch={batch} orgId={orgId} onClose={() => setBatch(undefined)} />}
           {dialog === 'reorder' && <ReorderDialog item={item} orgId={orgId} onClose={close} />}
         </>
       )}

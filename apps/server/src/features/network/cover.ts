@@ -1,11 +1,12 @@
 import { addDays, startOfDate, type Input } from '@dms/domain/core';
-import { networkWindow, RUNNING_OUT_DAYS, type networkRoutes, type SellerCount } from '@dms/domain/network';
+import { networkWindow, type networkRoutes } from '@dms/domain/network';
 import { datesIn } from '@dms/domain/reports';
 import { sql, type Expression } from 'kysely';
 import type { Reader } from '../../platform/commands';
 import { matches } from '../../platform/database';
+import { availableOn } from '../../schema/availability';
 import { pageByRank, salesParts } from '../reports';
-import { findHead, sellersIn } from './branch';
+import { findHead } from './branch';
 
 /** The days of the window for which the organisation `seller` has been trading here. */
 export function daysTrading(today: string) {
@@ -21,24 +22,14 @@ export const soldBy = (reader: Reader, sellers: string[] | Expression<unknown>) 
   salesParts(reader, 'productsOfSeller', { ...networkWindow(reader.today), of: sellers });
 
 /** A row for each product that each of these sellers has sold in the window. */
-const paceOf = (reader: Reader, sellers: string[] | Expression<unknown>) => sql`(
-  select seller.id as "sellerId", member as "productId", sold, coalesce("onHand" - reserved, 0) as available, ${daysTrading(reader.today)} as days
+export const paceOf = (reader: Reader, sellers: string[] | Expression<unknown>) => sql`(
+  select seller.id as "sellerId", member as "productId", sold, ${availableOn(reader.today)} as available, ${daysTrading(reader.today)} as days
   from (
     select scope, member, cast(sum(pieces) as bigint) as sold from ${soldBy(reader, sellers)} parts
     group by scope, member having sum(pieces) > 0
   ) sales
   join orgs seller on seller.id = scope
   left join "stockItems" on "orgId" = scope and "productId" = member)`;
-
-export async function listRunningOut(reader: Reader, input: Input<typeof networkRoutes.runningOut>) {
-  const sellers = sellersIn(reader, await findHead(reader, input.orgId)).where(matches(input.q, ['seller.name']));
-  const rows = sql<SellerCount>`
-    select id, name, type, count from (
-      select "sellerId", count(*) as count from ${paceOf(reader, sellers.select('seller.id'))} pace
-      where available * days < sold * ${sql.lit(RUNNING_OUT_DAYS)} group by "sellerId"
-    ) short join orgs on id = "sellerId"`;
-  return pageByRank(reader.db, rows, ['count'], input);
-}
 
 interface Cover {
   id: string;

@@ -3,10 +3,11 @@ import { networkRoutes, type ProductFlow, type SellerCount } from '@dms/domain/n
 import { tierSalesNames } from '@dms/domain/reports';
 import { listExport, type ExportColumn } from '../../platform/commands';
 import { inLargePages } from '../reports';
-import { listCover, listRunningOut } from './cover';
+import { listCover } from './cover';
 import { listFlow } from './flow';
 import { listLapsedBySeller, listLapsedShops } from './lapsed';
 import { listBuyers } from './partners';
+import { listRunningOut } from './running-out';
 
 const name = { header: phrase('Name', 'नाम'), kind: 'text', value: (row: { name: string }) => row.name } as const;
 const sku = { header: phrase('SKU', 'SKU'), kind: 'text', value: (row: { sku: string }) => row.sku } as const;

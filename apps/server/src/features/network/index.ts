@@ -1,10 +1,11 @@
 import { networkRoutes } from '@dms/domain/network';
 import { query, type Feature } from '../../platform/commands';
-import { listCover, listRunningOut } from './cover';
+import { listCover } from './cover';
 import { networkExports } from './exports';
 import { listFlow } from './flow';
 import { listLapsedBySeller, listLapsedShops } from './lapsed';
 import { getPartner, listBuyers } from './partners';
+import { countRunningOut, listRunningOut, recountRunningOut } from './running-out';
 
 export const network: Feature = {
   endpoints: [
@@ -16,5 +17,7 @@ export const network: Feature = {
     query(networkRoutes.lapsedBySeller, listLapsedBySeller),
     query(networkRoutes.lapsedShops, listLapsedShops),
   ],
+  jobs: [recountRunningOut],
+  tasks: [countRunningOut],
   listExports: networkExports,
 };

@@ -10,7 +10,7 @@ import { setReorderLevel } from './set-reorder-level';
 import { stockExports } from './stock-export';
 
 export { batchKey, disagreement, findBatches, isNamedIn, recordBatches, type BatchRef } from './batches';
-export { changeBatch, inTransitOf } from './change-batch';
+export { changeBatch, holdingsOf, inTransitOf } from './change-batch';
 export { saleableBatches } from './read-batches';
 export { releaseStock, reserveStock, shipStock, type LineToShip } from './reservations';
 export { moveStock, Shelf } from './shelf';

@@ -43,6 +43,8 @@ export const stockTables = {
       checks: ['"onHand" >= 0', 'unsaleable >= 0'],
     },
   ),
+  /** How many of a seller's products were about to run out, when a large network was last counted. */
+  runningOut: table({ sellerId: text, count: int }, { key: ['sellerId'] }),
   reservations: table(
     { orderId: text, productId: text, orgId: text, pieces: int, /** Sorts by when it was made. */ madeId: text },
     { key: ['orderId', 'productId'], indexes: [{ on: ['orgId'] }], checks: ['pieces > 0'] },
