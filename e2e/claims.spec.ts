@@ -1,9 +1,52 @@
-import { expect, row, test } from './support';
+import { renameSync, writeFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { DAY_MS } from '@dms/domain/core';
+import { button, expect, input, row, test as base, text } from './support';
 
-test('a distributor opens its claim down to the invoice line', async ({ world, open }) => {
-  await world.addScheme('soap', { type: 'percent', value: 1_000 });
-  await world.dispatched({ soap: 10 });
-  const page = await open(world.distributor, '/claims');
-  await row(page, '₹100.00').click();
-  await expect(row(page, 'Ganesh Kirana')).toContainText('₹100.00');
+const preload = fileURLToPath(new URL('support/shifted-clock.cjs', import.meta.url));
+const shiftFile = () => base.info().outputPath('clock-shift');
+
+/** By renaming, so that the server never reads half a number. */
+function shiftClock(days: number) {
+  writeFileSync(`${shiftFile()}.new`, String(days * DAY_MS));
+  renameSync(`${shiftFile()}.new`, shiftFile());
+}
+
+const test = base.extend({
+  settings: async ({ settings }, provide) => {
+    shiftClock(0);
+    await provide({ ...settings, NODE_OPTIONS: `--require ${JSON.stringify(preload)}`, CLOCK_SHIFT_FILE: shiftFile() });
+  },
+});
+
+test('one scheme, from its creation to the settled claim', async ({ world, open }) => {
+  const company = await open(world.admin, '/schemes', { on: 'desk' });
+  await button(company, 'Add scheme').click();
+  await input(company, 'Name').fill('Soap deal');
+  await input(company, 'Minimum quantity').fill('10');
+  await input(company, 'Free for each minimum').fill('1');
+  await button(company, /^Products/).click();
+  await company.getByText('Soap', { exact: true }).last().click();
+  await button(company, 'Done').click();
+  await button(company, 'Save').click();
+  await expect(text(company, 'Buy 10 get 1 free')).toBeVisible();
+
+  const seller = await open(world.distributor, '/claims');
+  await world.delivered({ soap: 20 });
+  await row(seller, '₹200.00').click();
+  await expect(row(seller, 'Ganesh Kirana')).toContainText('₹200.00');
+
+  shiftClock(32);
+  const admin = await open(await world.signIn('admin'), '/claims', { on: 'desk' });
+  await row(admin, 'Mutha Distributors').click();
+  for (const move of ['Approve claim', 'Settle claim']) {
+    await button(admin, move).click();
+    await button(admin, 'Yes').click();
+  }
+  await expect(text(admin, /Sahyadri Foods → Deccan Stockists/)).toBeVisible();
+  await expect(text(admin, /Deccan Stockists → Mutha Distributors/)).toBeVisible();
+
+  const claimant = await open(await world.signIn('distributor'), '/account');
+  await expect(text(claimant, '₹200.00 on account')).toBeVisible();
+  await expect(row(claimant, 'Credit note')).toContainText('-₹200.00');
 });

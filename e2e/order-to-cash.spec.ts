@@ -105,12 +105,14 @@ test('check 10: a payment cannot pass the balance; then it bounces and goods com
   await expect(text(shop, /^Paid$/)).toBeVisible();
   expect(await world.retailer.account()).toMatchObject({ outstanding: 0 });
 
+  await row(seller, 'RCT/').click();
   await button(seller, 'Reverse').click();
   await input(seller, 'Reason').fill('Cheque bounced');
   await button(seller, 'Reverse').click();
   await expect(text(shop, /^Unpaid$/)).toBeVisible();
 
-  await button(seller, 'Take goods back').click();
+  await row(seller, 'INV/').click();
+  await row(seller, 'Take goods back').click();
   await input(seller, 'Pieces of Soap returned').fill('2');
   await button(seller, 'Issue credit note').click();
   await input(seller, 'Reason').fill('Overstocked');

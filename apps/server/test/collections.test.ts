@@ -161,6 +161,9 @@ describe('opening balances', () => {
       cursor: first.nextCursor!,
     });
     expect([...first.items, ...next.items].map(({ balance }) => balance)).toEqual([111_103, 111_093, 111_100]);
+    expect(await distributor.all(accountRoutes.statement, { ...account.trade, q: 'old-2' })).toMatchObject([
+      { balance: 111_100 },
+    ]);
   });
 });
 
@@ -184,6 +187,9 @@ describe('"I paid"', () => {
       rep.call(paymentReportRoutes.report, report(1, { buyerOrgId: elsewhere.orgId })),
     ).rejects.toMatchObject({ status: 403 });
     const { id } = await rep.call(paymentReportRoutes.report, report(100, { buyerOrgId: retailer.orgId }));
+    await expect(retailer.call(paymentReportRoutes.report, report(100))).rejects.toMatchObject({
+      code: 'reportedTwice',
+    });
     await expect(admin.call(paymentReportRoutes.confirm, { id })).rejects.toMatchObject({ status: 403 });
     await distributor.call(paymentReportRoutes.reject, { id, reason: 'Not in the bank' });
     for (const reader of [rep, retailer]) expect(await noticesTitled(reader, 'Payment not received')).toHaveLength(1);

@@ -127,7 +127,7 @@ export const accountRoutes = {
     path: '/statement',
     summary: "An account's entries with the running balance, newest first",
     roles: who.traders,
-    input: listQuery({ ...pair, from: field.date.optional(), to: field.date.optional() }).omit({ q: true }),
+    input: listQuery({ ...pair, from: field.date.optional(), to: field.date.optional() }),
     output: pageOf(statementLine),
     topics: ['receivables'],
   }),

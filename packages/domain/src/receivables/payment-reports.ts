@@ -88,5 +88,6 @@ export const paymentReportRoutes = {
 };
 
 export const paymentReportRefusals = refusals(409, {
+  reportedTwice: () => phrase('This payment has already been reported', 'इस भुगतान की सूचना पहले ही दी जा चुकी है'),
   reportAlreadyAnswered: () => phrase('This report has already been answered', 'इस सूचना का जवाब दिया जा चुका है'),
 });

@@ -16,5 +16,5 @@ export function useGoodsColumns<Line extends Goods>(lines: readonly Line[]): Col
   const batchText = useBatchText();
   const product: Column<Line> = { title: useCommonText()('product'), cell: (line) => line.name, flex: 2 };
   if (!lines.some(({ batchNo }) => batchNo)) return [product];
-  return [product, { title: t('batch'), cell: (line) => line.batchNo && batchText([line]), flex: 2 }];
+  return [product, { title: t('batch'), cell: (line) => line.batchNo && batchText([line]), phone: 'below', flex: 2 }];
 }

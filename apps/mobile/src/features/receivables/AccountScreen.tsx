@@ -95,7 +95,7 @@ function Statement({ account }: { account: Account }) {
       exportAs="statement"
       route={accountRoutes.statement}
       request={{ sellerOrgId, buyerOrgId }}
-      search={false}
+      search={t('searchByNumber')}
       filters={filters}
       header={<Standing account={account} />}
       columns={[
@@ -140,7 +140,6 @@ export function AccountView(trade: { sellerOrgId: string; buyerOrgId: string }) 
 }
 
 export default function AccountScreen() {
-  const me = useMe();
-  const { sellerOrgId = me.org.parentOrgId ?? '', buyerOrgId = me.orgId } = useParams<'Account'>() ?? {};
+  const { sellerOrgId, buyerOrgId } = useParams<'Account'>();
   return <AccountView sellerOrgId={sellerOrgId} buyerOrgId={buyerOrgId} />;
 }

@@ -12,7 +12,20 @@ import {
   useRead,
   type ReadState,
 } from '../../platform';
-import { Actions, Banner, Board, Button, confirm, Fact, LinesList, Loaded, Row, Section, Stack } from '../../ui';
+import {
+  Actions,
+  Banner,
+  Board,
+  Button,
+  Columns,
+  confirm,
+  Fact,
+  LinesList,
+  Loaded,
+  Row,
+  Section,
+  Stack,
+} from '../../ui';
 import { PrintButton } from '../documents';
 import { useBatchText } from './useBatchText';
 import { PaymentDialog, WriteOffDialog } from './dialogs';
@@ -87,35 +100,37 @@ function Invoice({ invoice, query }: { invoice: InvoiceDetail; query: ReadState 
             />
             {kind !== 'sale' && <Banner tone="info" message={t(kind)} />}
             {isSeller && <OnAccountOffer invoice={invoice} />}
-            <Figures invoice={invoice} />
+            <Columns min={300}>
+              <Figures invoice={invoice} />
+              <Section flush>
+                {(isOwner || isBuyer) && lines.length > 0 && (
+                  <Row
+                    title={t(isBuyer ? 'askToReturn' : 'takeBack')}
+                    icon={mdiKeyboardReturn}
+                    onPress={() => navigate('NewReturn', { invoiceId: id })}
+                  />
+                )}
+                {isSeller && lines.length > 0 && (
+                  <Row title={t('portals')} icon={mdiQrcode} onPress={() => navigate('TaxDocument', { id })} />
+                )}
+                {deliveryNoteId ? (
+                  <Row
+                    title={t('deliveryNote')}
+                    icon={mdiTruckOutline}
+                    onPress={() => navigate('Delivery', { id: deliveryNoteId })}
+                  />
+                ) : null}
+                <Row
+                  title={t('statement')}
+                  icon={mdiNotebookOutline}
+                  onPress={() => navigate('Account', { sellerOrgId, buyerOrgId })}
+                />
+                {isOwner && balance > 0 && (
+                  <Row title={t('writeOff')} icon={mdiEraser} onPress={() => setDialog('writeOff')} />
+                )}
+              </Section>
+            </Columns>
             <Settlements invoice={invoice} />
-            <Section flush>
-              {(isOwner || isBuyer) && lines.length > 0 && (
-                <Row
-                  title={t(isBuyer ? 'askToReturn' : 'takeBack')}
-                  icon={mdiKeyboardReturn}
-                  onPress={() => navigate('NewReturn', { invoiceId: id })}
-                />
-              )}
-              {isSeller && lines.length > 0 && (
-                <Row title={t('portals')} icon={mdiQrcode} onPress={() => navigate('TaxDocument', { id })} />
-              )}
-              {deliveryNoteId ? (
-                <Row
-                  title={t('deliveryNote')}
-                  icon={mdiTruckOutline}
-                  onPress={() => navigate('Delivery', { id: deliveryNoteId })}
-                />
-              ) : null}
-              <Row
-                title={t('statement')}
-                icon={mdiNotebookOutline}
-                onPress={() => navigate('Account', { sellerOrgId, buyerOrgId })}
-              />
-              {isOwner && balance > 0 && (
-                <Row title={t('writeOff')} icon={mdiEraser} onPress={() => setDialog('writeOff')} />
-              )}
-            </Section>
           </Stack>
         }
         columns={[

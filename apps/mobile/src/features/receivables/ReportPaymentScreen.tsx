@@ -73,11 +73,11 @@ function OwnPayment({ sellerOrgId, invoiceId }: { sellerOrgId: string; invoiceId
   );
 }
 
-function Collection({ buyerOrgId, sellerOrgId }: { buyerOrgId: string; sellerOrgId?: string }) {
+function Collection({ buyerOrgId }: { buyerOrgId: string }) {
   return (
     <Loaded query={useRead(orgRoutes.get, { id: buyerOrgId })}>
       {({ name, sellerName, outstanding }) => (
-        <ReportForm ids={{ buyerOrgId, sellerOrgId }} label={name} sellerName={sellerName ?? ''} due={outstanding} />
+        <ReportForm ids={{ buyerOrgId }} label={name} sellerName={sellerName ?? ''} due={outstanding} />
       )}
     </Loaded>
   );
@@ -87,7 +87,7 @@ export default function ReportPaymentScreen() {
   const me = useMe();
   const { buyerOrgId = '', sellerOrgId, invoiceId } = useParams<'ReportPayment'>() ?? {};
   return me.role === 'salesRep' ? (
-    <Collection buyerOrgId={buyerOrgId} sellerOrgId={sellerOrgId} />
+    <Collection buyerOrgId={buyerOrgId} />
   ) : (
     <OwnPayment sellerOrgId={sellerOrgId ?? me.org.parentOrgId ?? ''} invoiceId={invoiceId} />
   );

@@ -24,8 +24,8 @@ declare global {
     PaymentReports: { status?: string; direction?: string; buyerOrgId?: string } | undefined;
     PaymentReport: { id: string };
     ReportPayment: { buyerOrgId?: string; sellerOrgId?: string; invoiceId?: string } | undefined;
-    /** Without params, the user's own account at its seller. */
-    Account: { sellerOrgId: string; buyerOrgId: string } | undefined;
+    Account: { sellerOrgId: string; buyerOrgId: string };
+    OwnAccount: undefined;
     Collections: { territory?: string; overdue?: string } | undefined;
     BillingSettings: undefined;
   }
@@ -55,11 +55,18 @@ export const receivablesFeature = defineFeature({
       load: () => import('./CollectionsScreen'),
     },
     Account: {
-      path: 'account',
+      path: 'accounts/:sellerOrgId/:buyerOrgId',
       title: ['Statement', 'खाता'],
       roles: who.traders,
-      menu: { group: 'money', icon: mdiNotebookOutline, roles: who.partners },
+      parent: 'Invoices',
       load: () => import('./AccountScreen'),
+    },
+    OwnAccount: {
+      path: 'account',
+      title: ['What you owe', 'आपका खाता'],
+      roles: who.partners,
+      menu: { group: 'money', icon: mdiNotebookOutline },
+      load: () => import('./OwnAccountScreen'),
     },
     Payments: {
       path: 'payments',

@@ -56,6 +56,7 @@ export const useText = defineStrings('receivables', {
   heldHint: ['They open again once the overdue bills are paid.', 'पुराने बिल चुकाते ही फिर खुल जाएँगे।'],
   awaiting: ['{{amount}} reported, and yet to be confirmed', '{{amount}} की सूचना है, पुष्टि बाक़ी'],
   see: ['See', 'देखें'],
+  searchByNumber: ['Bill or receipt number', 'बिल या रसीद नंबर'],
   particulars: ['Particulars', 'विवरण'],
   noEntries: ['Nothing in these days', 'इन दिनों में कुछ नहीं'],
   noEntriesHint: ['Bills, receipts and credit notes show here.', 'बिल, रसीदें और क्रेडिट नोट यहाँ दिखते हैं।'],
@@ -64,7 +65,7 @@ export const useText = defineStrings('receivables', {
   toCollect: ['To collect', 'वसूलना है'],
   nothingToCollect: ['Nothing to collect', 'वसूलने को कुछ नहीं'],
   nothingToCollectHint: ['Buyers with dues or an advance show here.', 'बकाया या जमा वाले ख़रीदार यहाँ दिखते हैं।'],
-  openAccount: ['Open an account', 'खाता देखें'],
+  openAccount: ['Find any buyer', 'कोई ख़रीदार खोजें'],
 
   shareOf: ['Amount for {{number}}', '{{number}} के लिए राशि'],
   share: ['To this bill', 'इस बिल पर'],

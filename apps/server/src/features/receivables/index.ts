@@ -18,7 +18,7 @@ import {
   rejectPaymentReport,
   reportPayment,
 } from './payment-reports';
-import { ageCollections, getAccount, listCollections, listStatement, visibleAccount } from './read-accounts';
+import { ageCollections, getAccount, listCollections, listStatement } from './read-accounts';
 import { getInvoice, listInvoices } from './read-invoices';
 import { getPayment, listPayments } from './read-payments';
 import { payInvoice, receivePayment } from './record-payment';
@@ -40,7 +40,7 @@ export { groupBy, indexBy } from './grouping';
 export { findInvoice } from './invoices';
 export { invoiceIssued, issueInvoice, type InvoiceLine, type InvoiceRow, type LineToBill } from './issue-invoice';
 export { enteredOpenings, openingKeyOf, recordOpeningBills, type OpeningBill } from './opening-balances';
-export { getPayment, reportPayment, visibleAccount };
+export { getAccount, getPayment };
 
 export const receivables: Feature = {
   endpoints: [

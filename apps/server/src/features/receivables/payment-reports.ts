@@ -1,9 +1,15 @@
 import { formatRupees, found, phrase, type Input, type Phrase } from '@dms/domain/core';
-import { paymentReportRefusals, spread, type PaymentReport, type paymentReportRoutes } from '@dms/domain/receivables';
+import {
+  paymentReportRefusals,
+  spread,
+  type PaymentFields,
+  type PaymentReport,
+  type paymentReportRoutes,
+} from '@dms/domain/receivables';
 import type { Command, Reader } from '../../platform/commands';
 import { matches, pageBy } from '../../platform/database';
 import { newId } from '../../platform/ids';
-import { actsAs, allowOnly, announce, findOrg, findParties, lockParties, represents, visibleTrade } from '../access';
+import { actsAs, allowOnly, announce, findOrg, lockParties, represents, visibleTrade, type Trade } from '../access';
 import { notify, notifyUsers } from '../notifications';
 import { findAccount } from './account';
 import { openBills } from './bills';
@@ -39,6 +45,20 @@ export function listPaymentReports(reader: Reader, input: Input<typeof paymentRe
   return pageBy(reports, input, ['report.id']);
 }
 
+/** A shop and its rep may both report one cheque. Only a reference tells that from a second payment. */
+async function isAlreadyReported(
+  { db }: Command,
+  { sellerOrgId, buyerOrgId }: Trade,
+  { reference, amount, date }: PaymentFields,
+) {
+  if (reference === '') return false;
+  const same = db
+    .selectFrom('paymentReports')
+    .select('id')
+    .where((eb) => eb.and({ buyerOrgId, sellerOrgId, reference, amount, date }));
+  return (await same.where('status', '!=', 'Rejected').executeTakeFirst()) !== undefined;
+}
+
 export async function reportPayment(
   tx: Command,
   input: Input<typeof paymentReportRoutes.report>,
@@ -51,6 +71,8 @@ export async function reportPayment(
   const trade = { sellerOrgId: found(invoice?.sellerOrgId ?? input.sellerOrgId ?? buyer.parentOrgId), buyerOrgId };
   await findAccount(tx.db, trade);
   refuseFuture(tx, date);
+  const parties = await lockParties(tx, trade, 'buyer');
+  if (await isAlreadyReported(tx, trade, input)) throw paymentReportRefusals.reportedTwice().at('reference');
 
   const id = newId();
   await tx.db.insertRows('paymentReports', [
@@ -69,7 +91,7 @@ export async function reportPayment(
   ]);
   const rupees = formatRupees(amount);
   tx.concerns({ id, label: rupees, ...trade });
-  announce(tx, 'receivables', await findParties(tx.db, trade));
+  announce(tx, 'receivables', parties);
   await notify(tx, trade.sellerOrgId, {
     kind: 'paymentReport',
     refId: id,

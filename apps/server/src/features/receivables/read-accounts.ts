@@ -42,7 +42,7 @@ async function ageingOf({ db, today }: Reader, accounts: Trade[]) {
 }
 
 /** For its two parties and the admin. */
-export function visibleAccount({ db, caller }: Reader, trade: Trade) {
+function visibleAccount({ db, caller }: Reader, trade: Trade) {
   allowOnly(actsAs(caller, trade.sellerOrgId) || actsAs(caller, trade.buyerOrgId) || caller.role === 'admin');
   return findAccount(db, trade);
 }
@@ -82,25 +82,32 @@ export async function listStatement(reader: Reader, input: Input<typeof accountR
     .where('buyerOrgId', '=', buyerOrgId)
     .where('sellerOrgId', '=', sellerOrgId);
   const shown = entries.selectAll().where('type', '!=', 'setOff').where('date', '>=', from).where('date', '<=', to);
-  const page = await pageBy(shown, input, ['date', 'id']);
-  const [newest] = page.items;
-  if (!newest) return { ...page, items: [] };
+  const page = await pageBy(shown.where(matches(input.q, ['number'])), input, ['date', 'id']);
+  const oldest = page.items.at(-1);
+  if (!oldest) return { ...page, items: [] };
 
-  // Counting back from the stored balance reads only what is newer than the page, and one statement sees one moment.
-  const since = entries
-    .select(total('amount').as('amount'))
-    .where(sql<SqlBool>`(date, id) > (${newest.date}, ${newest.id})`);
-  let { balance } = await reader.db
+  // Counting back from the stored balance reads nothing older than the page, and one statement sees one moment.
+  const owedNow = reader.db
     .selectFrom('tradeAccounts')
-    .select(sql<number>`outstanding - "onAccount" - ${since}`.as('balance'))
+    .select(sql<number>`outstanding - "onAccount"`.as('owed'))
     .where('buyerOrgId', '=', buyerOrgId)
-    .where('sellerOrgId', '=', sellerOrgId)
-    .executeTakeFirstOrThrow();
-  const items = page.items.map((entry) => {
-    const line = { ...entry, balance };
-    balance -= entry.amount;
-    return line;
-  });
+    .where('sellerOrgId', '=', sellerOrgId);
+  const running = entries
+    .selectAll()
+    .select(sql<number>`${owedNow} + amount - sum(amount) over (order by date desc, id desc)`.as('balance'))
+    .where(sql<SqlBool>`(date, id) >= (${oldest.date}, ${oldest.id})`);
+  const items = await reader.db
+    .selectFrom(running.as('line'))
+    .selectAll()
+    .where(
+      anyOf(
+        'id',
+        page.items.map(({ id }) => id),
+      ),
+    )
+    .orderBy('date', 'desc')
+    .orderBy('id', 'desc')
+    .execute();
   return { ...page, items };
 }
 
@@ -110,7 +117,7 @@ function accountsToCollect({ db, caller }: Reader, { sellerOrgId, territory }: I
     .innerJoin('orgs as buyer', 'buyer.id', 'account.buyerOrgId')
     .$if(territory !== undefined, (all) => all.where('buyer.territory', '=', territory ?? ''));
   return caller.role === 'salesRep'
-    ? accounts.where('buyer.id', 'in', retailersOf(caller))
+    ? accounts.where('buyer.id', 'in', retailersOf(caller)).whereRef('account.sellerOrgId', '=', 'buyer.parentOrgId')
     : accounts.where('account.sellerOrgId', '=', ownOrgOr(caller, sellerOrgId));
 }
 

@@ -1,10 +1,10 @@
 import { formatAmount, formatDate, formatRupees, sumBy, type Input } from '@dms/domain/core';
 import type { documentRoutes } from '@dms/domain/documents';
-import { entryNames, type PaymentMode } from '@dms/domain/receivables';
+import { ageBands, entryNames, type PaymentMode } from '@dms/domain/receivables';
 import type { Reader } from '../../../platform/commands';
 import { total } from '../../../platform/database';
 import { findParties, type Parties } from '../../access';
-import { getPayment, visibleAccount } from '../../receivables';
+import { getAccount, getPayment } from '../../receivables';
 import { pdfOf, type Sheet } from '../pdf/sheet';
 import { drawTable } from '../pdf/table';
 import * as part from './parts';
@@ -81,7 +81,7 @@ async function namedAsOf({ db, today }: Reader, parties: Parties, lastDay: strin
 export async function statement(reader: Reader, input: Input<typeof documentRoutes.statement>) {
   const { db, today } = reader;
   const { sellerOrgId, buyerOrgId, from = '', to = today } = input;
-  await visibleAccount(reader, { sellerOrgId, buyerOrgId });
+  const { ageing, outstanding } = await getAccount(reader, { sellerOrgId, buyerOrgId });
   const parties = await findParties(db, input);
   const { seller, buyer } = await namedAsOf(reader, parties, to);
   const account = db
@@ -135,9 +135,22 @@ export async function statement(reader: Reader, input: Input<typeof documentRout
       { title: 'Credit ₹', cell: ({ amount }) => amount < 0 && formatAmount(-amount), total: formatAmount(credits) },
       { title: 'Balance ₹', cell: ({ balance }) => asBalance(balance), total: asBalance(closing) },
     ]);
-    sheet.skip(2 * part.GAP);
     // A past period's balance may have been paid since.
-    const payable = to >= today ? closing : 0;
+    const isCurrent = to >= today;
+    if (isCurrent && outstanding > 0) {
+      sheet.skip(part.GAP);
+      drawTable(
+        sheet,
+        [ageing],
+        [
+          { title: 'By age of bill', fills: true, cell: () => 'Unpaid bills' },
+          ...ageBands.map(({ key, name }) => ({ title: name.en, cell: () => formatAmount(ageing[key]) })),
+          { title: 'Of which overdue', cell: ({ overdue }) => formatAmount(overdue) },
+        ],
+      );
+    }
+    sheet.skip(2 * part.GAP);
+    const payable = isCurrent ? closing : 0;
     sheet.band(...part.howToPay(sheet, parties.seller, payable, `STMT-${today}`), part.signedFor(sheet, seller));
   };
   return pdfOf(`Statement ${firstDay} to ${to}`, [{ caption: part.joined(['Statement', period, buyer.name]), draw }]);

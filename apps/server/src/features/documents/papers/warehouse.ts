@@ -67,7 +67,7 @@ export async function deliveryNote(reader: Reader, { id }: { id: string }) {
     await reader.db
       .selectFrom('deliveryNotes as note')
       .innerJoin('orders', 'orders.id', 'note.orderId')
-      .select(['note.number', 'note.invoiceId', 'note.dispatchedAt', 'orders.number as orderNumber'])
+      .select(['note.number', 'note.status', 'note.invoiceId', 'note.dispatchedAt', 'orders.number as orderNumber'])
       .where('note.id', '=', id)
       .where(visibleTrade(reader.caller, 'note'))
       .executeTakeFirst(),
@@ -77,6 +77,7 @@ export async function deliveryNote(reader: Reader, { id }: { id: string }) {
     part.drawHead(sheet, {
       issuer: seller,
       title: 'Delivery note',
+      subtitle: note.status === 'TakenBack' ? 'Taken back' : undefined,
       to: ['Deliver to', buyer],
       facts: [
         ['Number', note.number, 'strong'],
