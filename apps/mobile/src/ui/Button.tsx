@@ -15,6 +15,8 @@ export interface ButtonProps {
   /** `next` is the yellow one, and a screen has at most one. */
   kind?: 'next' | 'outlined' | 'text';
   icon?: string;
+  /** Lines a text button's words up with the text above it. */
+  flush?: boolean;
   danger?: boolean;
   loading?: boolean;
   disabled?: boolean;
@@ -29,6 +31,7 @@ export function Button({
   onPress,
   kind = 'outlined',
   icon,
+  flush,
   danger,
   loading,
   disabled,
@@ -56,6 +59,7 @@ export function Button({
         kind === 'next' && { minWidth: 112, backgroundColor: blocked ? colors.line : colors.action },
         kind === 'outlined' && { borderColor: blocked ? colors.line : colors[tone] },
         kind === 'text' && styles.text,
+        flush && styles.flush,
       ]}
     >
       <View style={styles.content}>
@@ -122,6 +126,7 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   text: { paddingHorizontal: space.md },
+  flush: { alignSelf: 'flex-start', marginLeft: -space.md, marginVertical: -space.xs },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.sm },
   icon: { width: TARGET, height: TARGET, borderRadius: radius.button, alignItems: 'center', justifyContent: 'center' },
   faded: { opacity: 0.4 },

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { useFormat, useLanguage } from '../platform';
 import { signFontStack, useColors, type Colors } from './theme';
 
@@ -21,7 +21,21 @@ const hindiSigns = StyleSheet.create({
   heading: { fontSize: 17, lineHeight: 26, fontWeight: '700' },
 });
 
-const styles = StyleSheet.create({ base: { fontVariant: ['tabular-nums'], flexShrink: 1 } });
+const styles = StyleSheet.create({
+  base: { fontVariant: ['tabular-nums'], flexShrink: 1 },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+const facesIn = { en: variants, hi: { ...variants, ...hindiSigns } };
+
+// In a browser a made style is a class name, where an inline one is worked out for each piece of text.
+const inks = new Map<string, TextStyle>();
+function inkOf(color: string) {
+  if (!inks.has(color)) inks.set(color, StyleSheet.create({ ink: { color } }).ink);
+  return inks.get(color);
+}
 
 export const OnBoardContext = createContext(false);
 
@@ -34,11 +48,11 @@ export interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', tone, align, style, ...rest }: TextProps) {
   const colors = useColors();
   const onBoard = useContext(OnBoardContext);
-  const faces = useLanguage() === 'hi' ? { ...variants, ...hindiSigns } : variants;
+  const faces = facesIn[useLanguage()];
   const wanted = tone ?? (variant === 'small' || variant === 'caption' ? 'muted' : 'ink');
   const shown = onBoard && wanted !== 'onAction' ? (wanted === 'muted' ? 'onBoardMuted' : 'onBoard') : wanted;
   return (
-    <NativeText {...rest} style={[styles.base, faces[variant], { color: colors[shown], textAlign: align }, style]} />
+    <NativeText {...rest} style={[styles.base, faces[variant], inkOf(colors[shown]), align && styles[align], style]} />
   );
 }
 

@@ -21,6 +21,7 @@ export const useKitText = defineStrings('kit', {
   export: ['Export', 'एक्सपोर्ट'],
   xlsx: ['Excel (.xlsx)', 'Excel (.xlsx)'],
   csv: ['CSV', 'CSV'],
+  chooseAll: ['Choose all of these', 'ये सभी चुनें'],
   selectAll: ['Select all', 'सभी चुनें'],
   select: ['Select {{name}}', '{{name}} चुनें'],
   selectRow: ['Select row', 'पंक्ति चुनें'],

@@ -1,5 +1,6 @@
-import { Platform, useColorScheme, useWindowDimensions } from 'react-native';
+import { Appearance, Platform, useWindowDimensions } from 'react-native';
 import type { MD3Theme } from 'react-native-paper';
+import { create } from 'zustand';
 import { MD3DarkTheme, MD3LightTheme } from './paperBases';
 
 const light = {
@@ -55,7 +56,11 @@ export const tint = (color: string) => `${color}1A`;
 
 const DESK_WIDTH = 900;
 
-export const useIsDark = () => useColorScheme() === 'dark';
+// One listener serves the app: in a browser, `useColorScheme` subscribes afresh at every render of every text.
+const useScheme = create(() => ({ isDark: Appearance.getColorScheme() === 'dark' }));
+Appearance.addChangeListener(({ colorScheme }) => useScheme.setState({ isDark: colorScheme === 'dark' }));
+
+export const useIsDark = () => useScheme().isDark;
 export const useColors = (): Colors => (useIsDark() ? dark : light);
 export const useIsWide = () => useWindowDimensions().width >= DESK_WIDTH;
 

@@ -1,7 +1,7 @@
 import { orderChannelNames } from '@dms/domain/orders';
 import { mdiCartOutline } from '@mdi/js';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { memo, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { messageOf, navigate, replace, toast, useCommonText, useFormat, useMe, useOnline } from '../../platform';
 import {
   Actions,
@@ -21,7 +21,7 @@ import {
 import { useShopfront } from '../pricing';
 import { BuyerChooser, NoBuyerYet, useBuyerId } from './BuyerChooser';
 import { rowsOf, useCartColumns, type CartRow } from './cartColumns';
-import { agreeTotal, emptyCart, tidyCart, useDraft } from './drafts';
+import { agreeTotal, emptyCart, tidyCart, useDraft, type Draft } from './drafts';
 import { QuickEntry } from './QuickEntry';
 import { useText } from './strings';
 import { usePlaceOrder, type TakenAt } from './usePlaceOrder';
@@ -29,7 +29,7 @@ import { usePricedCart } from './usePricedCart';
 
 const keyOf = (row: CartRow) => row.productId;
 
-function Cart({ buyerOrgId }: { buyerOrgId: string }) {
+const Cart = memo(function Cart({ buyerOrgId, draft }: { buyerOrgId: string; draft: Draft | undefined }) {
   const t = useText();
   const common = useCommonText();
   const f = useFormat();
@@ -43,7 +43,6 @@ function Cart({ buyerOrgId }: { buyerOrgId: string }) {
   const chooser = useRef<{ open(): void }>(null);
   const catalog = useShopfront(buyerOrgId);
   const shopfront = catalog.data;
-  const draft = useDraft(buyerOrgId);
   const name = shopfront?.counter.name ?? draft?.buyer.name;
   const { quote, problem } = usePricedCart(buyerOrgId, draft, shopfront);
   const place = usePlaceOrder(draft, quote, isSeller ? takenAt : undefined);
@@ -76,7 +75,8 @@ function Cart({ buyerOrgId }: { buyerOrgId: string }) {
       )}
       <LinesList
         query={catalog}
-        items={rows}
+        // Under the entry bar, the line that was just added comes first.
+        items={isWide ? [...rows].reverse() : rows}
         keyOf={keyOf}
         columns={columns}
         header={
@@ -174,9 +174,12 @@ function Cart({ buyerOrgId }: { buyerOrgId: string }) {
       />
     </>
   );
-}
+});
 
 export default function CartScreen() {
   const buyerOrgId = useBuyerId();
-  return buyerOrgId ? <Cart key={buyerOrgId} buyerOrgId={buyerOrgId} /> : <NoBuyerYet />;
+  // A key shows in its own input first, and the totals follow.
+  const draft = useDeferredValue(useDraft(buyerOrgId));
+  const own = draft?.buyer.id === buyerOrgId ? draft : undefined;
+  return buyerOrgId ? <Cart key={buyerOrgId} buyerOrgId={buyerOrgId} draft={own} /> : <NoBuyerYet />;
 }

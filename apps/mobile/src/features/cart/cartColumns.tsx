@@ -78,6 +78,7 @@ function Notes({ row, buyer }: { row: CartRow; buyer: Buyer }) {
         <Inline>
           <Button
             kind="text"
+            flush
             label={
               step.freeQty > 0
                 ? t('moreForFree', { more: step.more, free: step.freeQty })
@@ -108,7 +109,7 @@ export function useCartColumns(id: string, name: string): Column<CartRow>[] {
         phone: 'below',
         flex: 2,
       },
-      { title: t('price'), cell: ({ price }) => price !== undefined && f.rupees(price), phone: 'fact', align: 'right' },
+      { title: t('price'), cell: ({ price }) => price !== undefined && f.rupees(price), align: 'right' },
       {
         title: common('amount'),
         cell: ({ qty, price, discount }) =>

@@ -63,14 +63,14 @@ const provesUnplaced = (error: unknown) =>
 
 /** The key and the request are stored before they leave, so that not even a restart can place a draft twice. */
 export async function sendDraft(
-  draft: Draft,
+  buyerOrgId: string,
   terms: Omit<OrderRequest, 'lines'>,
   { refetch = true } = {},
 ): Promise<Order> {
-  const buyerOrgId = draft.buyer.id;
-  const attempt = useDrafts.getState()[buyerOrgId]?.attempt ?? {
+  const draft = useDrafts.getState()[buyerOrgId];
+  const attempt = draft?.attempt ?? {
     key: newKey(),
-    request: { ...terms, buyerOrgId, lines: linesToOrder(draft), writtenOn: draft.writtenOn },
+    request: { ...terms, buyerOrgId, lines: linesToOrder(draft), writtenOn: draft?.writtenOn },
   };
   change(buyerOrgId, () => ({ attempt }));
   try {

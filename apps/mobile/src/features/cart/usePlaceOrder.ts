@@ -18,9 +18,11 @@ export function usePlaceOrder(draft: Draft | undefined, quote: Quote | undefined
   async function send(overrideReason?: string) {
     if (!draft) return;
     setPending(true);
-    const { id, number } = await sendDraft(draft, { expectedTotal: quote?.total, takenAt, overrideReason }).finally(
-      () => setPending(false),
-    );
+    const { id, number } = await sendDraft(draft.buyer.id, {
+      expectedTotal: quote?.total,
+      takenAt,
+      overrideReason,
+    }).finally(() => setPending(false));
     toast.success(t('placed', { number }));
     replace('Order', { id });
   }

@@ -1,5 +1,6 @@
 import { marginOf, type CatalogItem, type RangeProduct } from '@dms/domain/catalog';
 import { termsInWords } from '@dms/domain/schemes';
+import { mdiSaleOutline } from '@mdi/js';
 import { useMemo } from 'react';
 import { navigate, useCommonText, useFormat, useMe } from '../../platform';
 import { Actions, Button, Inline, ItemList, Shield, Stack, Text, type Column, type FilterValues } from '../../ui';
@@ -29,7 +30,7 @@ function useColumns(shopfront: Shopfront | undefined): Column<RangeProduct>[] {
     const { counter } = shopfront;
     const margin: Column<CatalogItem> = {
       title: t('margin'),
-      phone: 'fact',
+      phone: 'footnote',
       align: 'right',
       width: 64,
       cell(item) {
@@ -43,11 +44,16 @@ function useColumns(shopfront: Shopfront | undefined): Column<RangeProduct>[] {
         cell: ({ name, pictureId }) => (pictureId ? <NameWithPicture name={name} pictureId={pictureId} /> : name),
         flex: 3,
       },
-      { title: t('sku'), cell: (item) => item.sku },
+      { title: t('sku'), cell: (item) => item.sku, phone: 'footnote' },
       { title: t('price'), cell: (item) => f.rupees(item.price), align: 'right' },
       { title: t('mrp'), cell: ({ mrp }) => mrp !== null && f.rupees(mrp), phone: 'fact', align: 'right' },
       ...(counter.tier === 'retailer' ? [margin] : []),
-      { title: t('available'), cell: (item) => f.pieces(item.available, item.caseSize), phone: 'fact', align: 'right' },
+      {
+        title: t('available'),
+        cell: (item) => f.pieces(item.available, item.caseSize),
+        phone: 'footnote',
+        align: 'right',
+      },
       {
         title: t('scheme'),
         phone: 'below',
@@ -55,11 +61,9 @@ function useColumns(shopfront: Shopfront | undefined): Column<RangeProduct>[] {
         cell: ({ offers }) =>
           offers.length > 0 && (
             <Inline wrap gap="xs">
-              {offers.flatMap(({ id, type, slabs }) =>
-                slabs.map((slab) => (
-                  <Shield key={id + slab.minQty} tone="good" label={f.phrase(termsInWords(type, [slab]))} />
-                )),
-              )}
+              {offers.map(({ type, slabs }, position) => (
+                <Shield key={position} tone="good" icon={mdiSaleOutline} label={f.phrase(termsInWords(type, slabs))} />
+              ))}
             </Inline>
           ),
       },
@@ -72,7 +76,7 @@ function useColumns(shopfront: Shopfront | undefined): Column<RangeProduct>[] {
           item.available === 0 ? (
             <Shield tone="bad" label={t('out')} />
           ) : (
-            <QuantityInput buyer={counter} product={item} />
+            <QuantityInput key={item.productId} buyer={counter} product={item} />
           ),
       },
     ];
@@ -110,6 +114,7 @@ export default function CatalogScreen() {
       exportAs="catalog"
       request={{ buyerOrgId }}
       scan
+      reusesRows
       query={query}
       items={(search: string, filters: FilterValues) => shopfront?.search(search, filters) ?? []}
       columns={columns}

@@ -3,7 +3,7 @@ import { openStatuses, orderRoutes, orderStatusNames } from '@dms/domain/orders'
 import { mdiPrinterPosOutline } from '@mdi/js';
 import { useState } from 'react';
 import { navigate, useCommand, useCommonText, useFormat } from '../../platform';
-import { Actions, Button, confirm, RecordList } from '../../ui';
+import { Actions, Button, confirm, RecordList, Stack } from '../../ui';
 import { OrderView, useOrderColumns } from '../orders';
 import { BillingGate } from '../receivables';
 import { useText } from './strings';
@@ -46,26 +46,28 @@ export default function DeskScreen() {
         },
       ]}
       columns={columns}
-      header={<BillingGate />}
       selection={{ selected, onChange: (ids) => setSelected(ids.slice(0, MAX_ORDERS_A_RUN)) }}
       onOpen={({ id }) => navigate('Order', { id })}
       detail={({ id }) => <OrderView id={id} />}
       empty={{ icon: mdiPrinterPosOutline, title: t('none'), message: t('noneHint') }}
       footer={
-        <Actions>
-          {count === 0 && lastRun && <Button label={t('lastRun')} onPress={() => navigate('DeskRun')} />}
-          {count > 0 && (
-            <Button label={t('approveOnly')} needsNetwork disabled={command.pending} onPress={() => run('approve')} />
-          )}
-          <Button
-            kind="next"
-            label={count > 0 ? `${t('send')} (${count})` : t('send')}
-            needsNetwork
-            disabled={count === 0}
-            loading={command.pending}
-            onPress={() => run('dispatch')}
-          />
-        </Actions>
+        <Stack gap="sm">
+          <BillingGate />
+          <Actions>
+            {count === 0 && lastRun && <Button label={t('lastRun')} onPress={() => navigate('DeskRun')} />}
+            {count > 0 && (
+              <Button label={t('approveOnly')} needsNetwork disabled={command.pending} onPress={() => run('approve')} />
+            )}
+            <Button
+              kind="next"
+              label={count > 0 ? `${t('send')} (${count})` : t('send')}
+              needsNetwork
+              disabled={count === 0}
+              loading={command.pending}
+              onPress={() => run('dispatch')}
+            />
+          </Actions>
+        </Stack>
       }
     />
   );

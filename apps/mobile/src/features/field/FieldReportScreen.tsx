@@ -60,6 +60,7 @@ export default function FieldReportScreen() {
     <Inline>
       <Button
         kind="text"
+        flush
         label={t('setTarget')}
         spoken={t('setTargetOf', { name: month.territory })}
         onPress={() => setEditing(month)}

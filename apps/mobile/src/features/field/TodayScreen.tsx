@@ -45,7 +45,7 @@ export default function TodayScreen() {
             {
               title: t('lastOrder'),
               cell: ({ lastOrder }) => lastOrder && `${f.rupees(lastOrder.total)}, ${f.date(lastOrder.createdAt)}`,
-              phone: 'fact',
+              phone: 'footnote',
               flex: 2,
             },
             {
@@ -55,7 +55,6 @@ export default function TodayScreen() {
             },
             {
               title: t('dues'),
-              phone: 'value',
               align: 'right',
               cell: ({ outstanding, overdue }) => (
                 <Text variant="strong" tone={overdue > 0 ? 'bad' : 'ink'} align="right">

@@ -74,6 +74,7 @@ export default function VisitScreen() {
         note={stop.overdue > 0 && t('overdue', { amount: f.rupees(stop.overdue) })}
         aside={<StopShield stop={stop} />}
       />
+      <Particulars stop={stop} />
       {stop.suggested.length > 0 && (
         <Section
           title={t('suggestedOrder')}
@@ -90,7 +91,6 @@ export default function VisitScreen() {
           ))}
         </Section>
       )}
-      <Particulars stop={stop} />
       {isEnding && (
         <NoOrderDialog
           shop={stop}

@@ -83,7 +83,7 @@ export function useDraftReview() {
     const failed: Record<string, string> = {};
     const noting = (id: string) => (error: unknown) => void (failed[id] = messageOf(error));
     for (const { draft, total } of ready)
-      await sendDraft(draft, { expectedTotal: total }, { refetch: false }).catch(noting(draft.buyer.id));
+      await sendDraft(draft.buyer.id, { expectedTotal: total }, { refetch: false }).catch(noting(draft.buyer.id));
     for (const visit of visits) await sendVisit(visit, { refetch: false }).catch(noting(visit.key));
     const count = ready.length + visits.length - Object.keys(failed).length;
     if (count > 0) toast.success(t('sent', { count }));

@@ -35,7 +35,7 @@ export function OrderView({ id }: { id: string }) {
           header={
             <Stack>
               <Board
-                label={t('between', { buyer: order.buyerName, seller: order.sellerName })}
+                label={`${order.number} · ${t('between', { buyer: order.buyerName, seller: order.sellerName })}`}
                 value={f.rupees(order.total)}
                 note={common('taxNote', { subtotal: f.rupees(order.subtotal), tax: f.rupees(order.tax) })}
                 aside={<OrderShield status={order.status} />}
@@ -92,10 +92,11 @@ export function OrderView({ id }: { id: string }) {
               phone: 'fact',
               align: 'right',
             },
-            { title: t('price'), cell: (line) => f.rupees(line.price), phone: 'fact', align: 'right' },
+            { title: t('price'), cell: (line) => f.rupees(line.price), phone: 'fact', align: 'right', width: 90 },
             {
               title: t('sent'),
-              cell: (line) => f.pieces(line.sentPieces, line.caseSize),
+              cell: (line) => line.sentPieces > 0 && f.pieces(line.sentPieces, line.caseSize),
+              width: 80,
               phone: 'fact',
               align: 'right',
             },

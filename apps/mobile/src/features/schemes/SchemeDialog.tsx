@@ -76,7 +76,13 @@ function Slabs({ form }: { form: SchemeForm }) {
       ))}
       <Inline wrap>
         {higher.length < MAX_HIGHER_SLABS && (
-          <Button kind="text" icon={mdiPlus} label={t('addSlab')} onPress={() => append({} as { minQty: number })} />
+          <Button
+            kind="text"
+            flush
+            icon={mdiPlus}
+            label={t('addSlab')}
+            onPress={() => append({} as { minQty: number })}
+          />
         )}
         {higher.length > 0 && (
           <Button kind="text" danger label={t('removeSlab')} onPress={() => remove(higher.length - 1)} />

@@ -1,13 +1,23 @@
 import type { Request } from '@dms/domain/core';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { call, requestWith, useCommonText, usePages, type ItemOf, type ListRoute } from '../../platform';
+import {
+  call,
+  messageOf,
+  requestWith,
+  toast,
+  useCommonText,
+  usePages,
+  type ItemOf,
+  type ListRoute,
+} from '../../platform';
 import { Button } from '../Button';
 import type { Option } from '../choices';
 import { EmptyState } from '../EmptyState';
 import { SearchField, useDebounced } from '../inputs/SearchField';
 import { VirtualList } from '../lists/VirtualList';
 import { Loaded } from '../Loaded';
+import { Actions } from '../Screen';
 import { useKitText } from '../strings';
 import { space, useIsWide } from '../theme';
 import { Dialog } from './Dialog';
@@ -23,6 +33,8 @@ interface Props<R extends ListRoute> extends RecordSource<R> {
   title: string;
   selected?: readonly string[];
   multiple?: boolean;
+  /** Offers to choose all that a search finds. */
+  onPickAll?: (items: ItemOf<R>[]) => void;
   onPick(item: ItemOf<R>): void;
   onClose(): void;
 }
@@ -36,6 +48,7 @@ export function RecordPickerDialog<R extends ListRoute>({
   selected = [],
   multiple,
   onPick,
+  onPickAll,
   onClose,
 }: Props<R>) {
   const t = useKitText();
@@ -58,12 +71,28 @@ export function RecordPickerDialog<R extends ListRoute>({
     if (first) pick(first);
   }
 
+  async function pickAll() {
+    let loaded: Awaited<ReturnType<typeof pages.fetchNextPage>> = pages;
+    while (loaded.hasNextPage && !loaded.isError) loaded = await pages.fetchNextPage();
+    if (loaded.error) toast.error(messageOf(loaded.error));
+    else onPickAll?.(loaded.data?.pages.flatMap((page): ItemOf<R>[] => page.items) ?? []);
+  }
+
   return (
     <Dialog
       tall
       title={title}
       onClose={onClose}
-      footer={multiple && <Button kind="next" label={common('done')} onPress={onClose} />}
+      footer={
+        multiple && (
+          <Actions>
+            {onPickAll && pages.items.length > 1 && (
+              <Button label={t('chooseAll')} loading={pages.isFetchingNextPage} onPress={pickAll} />
+            )}
+            <Button kind="next" label={common('done')} onPress={onClose} />
+          </Actions>
+        )
+      }
     >
       <View style={{ paddingHorizontal: space.lg, paddingBottom: space.sm }}>
         <SearchField value={search} onChange={setSearch} onSubmit={pickFirst} autoFocus={isWide} />

@@ -19,6 +19,8 @@ type WithOptions<Values extends FieldValues> = FieldProps<Values> & { options: r
 const toggled = (values: readonly string[], value: string) =>
   values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 
+/** The field counts them all, and the picker shows the rest. */
+const MAX_CHIPS = 6;
 const chips = { rowGap: 0 };
 
 export function SelectField<Values extends FieldValues>({
@@ -125,6 +127,12 @@ export function RecordField<Values extends FieldValues, R extends ListRoute>(pro
     onPick?.(item);
   }
 
+  function pickAll(items: ItemOf<R>[]) {
+    const options = items.map(optionOf);
+    setPicked([...picked, ...options]);
+    onChange([...new Set([...ids, ...options.map((option) => option.value)])]);
+  }
+
   return (
     <Field {...labels} error={error}>
       <PickerBox
@@ -137,7 +145,7 @@ export function RecordField<Values extends FieldValues, R extends ListRoute>(pro
       />
       {multiple && (
         <Inline wrap style={chips}>
-          {ids.map((id) => {
+          {ids.slice(-MAX_CHIPS).map((id) => {
             const label = nameOf(id);
             return label ? (
               <Chip key={id} selected icon={mdiClose} label={label} onPress={() => onChange(toggled(ids, id))} />
@@ -151,6 +159,7 @@ export function RecordField<Values extends FieldValues, R extends ListRoute>(pro
           title={labels.label}
           selected={ids}
           onPick={pick}
+          onPickAll={pickAll}
           onClose={() => setOpen(false)}
         />
       )}

@@ -34,6 +34,8 @@ export interface LinesListProps<Item> {
   openKey?: string;
   selection?: Selection<Item>;
   onEndReached?: () => void;
+  /** Rewrites rows in place when the items change, which is faster. A cell that has state then needs a `key`. */
+  reusesRows?: boolean;
 }
 
 /**
@@ -80,7 +82,7 @@ export function LinesList<Item>(props: LinesListProps<Item>) {
       <VirtualList
         pinHeader={asTable && !header && !stale}
         data={items}
-        keyExtractor={keyOf}
+        keyExtractor={props.reusesRows ? (_, index) => String(index) : keyOf}
         refreshControl={refreshControl}
         onEndReached={props.onEndReached}
         ListHeaderComponent={
@@ -110,7 +112,7 @@ export function LinesList<Item>(props: LinesListProps<Item>) {
         renderItem={({ item }) => (
           <RecordRow
             // A recycled row must not carry one line's focus or half-typed text to another.
-            key={keyOf(item)}
+            key={props.reusesRows ? undefined : keyOf(item)}
             {...{ item, columns, asTable }}
             highlighted={keyOf(item) === props.openKey}
             checkbox={checkboxFor(item)}

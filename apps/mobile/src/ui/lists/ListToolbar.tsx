@@ -19,6 +19,7 @@ interface Props {
 export function ListToolbar({ search, tools, actions, filters, values, onChange }: Props) {
   const colors = useColors();
   const wide = useIsWide();
+  const chipsInLine = wide || !search;
   const chips = filters
     .filter(({ kind, name }) => kind !== 'tabs' && (kind !== 'link' || values[name]))
     .map((filter) => (
@@ -41,21 +42,21 @@ export function ListToolbar({ search, tools, actions, filters, values, onChange 
           />
         ) : null,
       )}
-      {search || tools || actions || (wide && chips.length > 0) ? (
-        <Inline wrap={wide} style={styles.line}>
+      {search || tools || actions || (chipsInLine && chips.length > 0) ? (
+        <Inline wrap={chipsInLine} style={styles.line}>
           {search ? <View style={wide ? styles.deskSearch : styles.grow}>{search}</View> : null}
-          {wide && chips}
-          {(wide || !search) && <View style={styles.grow} />}
+          {chipsInLine && chips}
+          {chipsInLine && <View style={styles.grow} />}
           {tools}
           {actions}
         </Inline>
       ) : null}
-      {!wide && chips.length > 0 && (
+      {!chipsInLine && chips.length > 0 && (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
-          style={search ? styles.tucked : null}
+          style={styles.tucked}
           contentContainerStyle={styles.chips}
         >
           {chips}

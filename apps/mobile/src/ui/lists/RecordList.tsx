@@ -1,24 +1,25 @@
 import type { Request } from '@dms/domain/core';
 import { mdiMagnify } from '@mdi/js';
-import { useDeferredValue, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { requestWith, usePages, type ItemOf, type ListRoute, type ReadState } from '../../platform';
 import { Button, type ButtonProps } from '../Button';
 import { EmptyState, type EmptyStateProps } from '../EmptyState';
 import { ScanButton } from '../inputs/ScanButton';
-import { SearchField, useDebounced } from '../inputs/SearchField';
+import { useDebounced } from '../inputs/SearchField';
 import { hasAnswer, NoAnswer, Spinner } from '../Loaded';
 import { Actions, InPaneContext } from '../Screen';
 import { useKitText } from '../strings';
-import { useColors, useIsWide } from '../theme';
+import { TARGET, useColors, useIsWide } from '../theme';
 import { ExportButton } from './ExportButton';
 import { LinesList, type LinesListProps } from './LinesList';
+import { ListSearch, type ListSearchHandle } from './ListSearch';
 import { ListToolbar } from './ListToolbar';
 import { useFilters, type Filter, type FilterValues } from './useFilters';
 
 interface Common<Item> extends Pick<
   LinesListProps<Item>,
-  'columns' | 'title' | 'header' | 'footer' | 'onOpen' | 'selection'
+  'columns' | 'title' | 'header' | 'footer' | 'onOpen' | 'selection' | 'reusesRows'
 > {
   /** What its filters are remembered under. */
   name: string;
@@ -83,10 +84,15 @@ export function RecordList<R extends ListRoute>({ route, request, toRequest, ...
   );
 }
 
-/** The same screen over items that are already on the device. */
+const TYPING_PAUSE_MS = 500;
+const COMPACT_ROW = 100;
+
+/** The same screen over items that are already on the device. While the user types, it draws only those in view. */
 export function ItemList<Item>({ items = [], matches, request, ...list }: FromItems<Item>) {
   const typing = useNarrowing(list);
-  const narrowing = { ...typing, q: useDeferredValue(typing.typed.trim()) };
+  const narrowing = { ...typing, q: typing.typed.trim() };
+  const isTyping = useDebounced(narrowing.q, TYPING_PAUSE_MS) !== narrowing.q;
+  const screenful = Math.ceil(useWindowDimensions().height / (useIsWide() ? TARGET : COMPACT_ROW));
   const { values, q } = narrowing;
   const search = q.toLowerCase();
   const inCells = (item: Item) =>
@@ -98,7 +104,14 @@ export function ItemList<Item>({ items = [], matches, request, ...list }: FromIt
     typeof items === 'function'
       ? items(search, values)
       : items.filter((item) => (matches ? matches(item, search, values) : !search || inCells(item)));
-  return <ListFrame {...list} narrowing={narrowing} items={shown} wanted={{ ...request, ...values, q }} />;
+  return (
+    <ListFrame
+      {...list}
+      narrowing={narrowing}
+      items={isTyping ? shown.slice(0, screenful) : shown}
+      wanted={{ ...request, ...values, q }}
+    />
+  );
 }
 
 interface FrameProps<Item>
@@ -114,6 +127,8 @@ function ListFrame<Item>(props: FrameProps<Item>) {
   const t = useKitText();
   const colors = useColors();
   const wide = useIsWide();
+  const searchField = useRef<ListSearchHandle>(null);
+  const searchFor = (text: string) => searchField.current?.type(text);
   const [opened, setOpened] = useState<Item>();
   const items = query && !hasAnswer(query) ? [] : props.items;
   const buttons = props.actions?.flatMap((action) => (action ? [<Button key={action.label} {...action} />] : [])) ?? [];
@@ -126,7 +141,7 @@ function ListFrame<Item>(props: FrameProps<Item>) {
     if (query && !hasAnswer(query)) return <NoAnswer query={query} />;
     if (!narrowing.q && !narrowing.narrowed) return <EmptyState title={t('nothingYet')} {...props.empty} />;
     const clear = () => {
-      narrowing.setTyped('');
+      searchFor('');
       narrowing.clear();
     };
     return (
@@ -145,13 +160,11 @@ function ListFrame<Item>(props: FrameProps<Item>) {
         filters={filters}
         values={narrowing.values}
         onChange={narrowing.change}
-        search={
-          search !== false && <SearchField value={narrowing.typed} onChange={narrowing.setTyped} placeholder={search} />
-        }
+        search={search !== false && <ListSearch ref={searchField} onChange={narrowing.setTyped} placeholder={search} />}
         tools={
           (scan || exportAs) && (
             <>
-              {scan && <ScanButton onScan={narrowing.setTyped} />}
+              {scan && <ScanButton onScan={searchFor} />}
               {exportAs ? <ExportButton name={exportAs} request={props.wanted} /> : null}
             </>
           )

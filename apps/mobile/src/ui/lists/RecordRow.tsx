@@ -50,7 +50,7 @@ function CompactCells<Item>({ item, columns, onPress }: CellsProps<Item>) {
       if (!places.includes(phone ?? (index === 0 ? 'title' : 'subtitle'))) return [];
       const cell = cellOf(item);
       if (!isShown(cell)) return [];
-      return [phone === 'fact' && isText(cell) ? `${title} ${cell}` : cell];
+      return [(phone === 'fact' || phone === 'footnote') && isText(cell) ? `${title} ${cell}` : cell];
     });
   const subtitles = cellsAt('subtitle', 'fact');
   return (
@@ -78,6 +78,9 @@ function CompactCells<Item>({ item, columns, onPress }: CellsProps<Item>) {
           ))}
         </View>
       </View>
+      <Words variant="small" style={styles.footnote}>
+        {cellsAt('footnote').join(' · ')}
+      </Words>
       {cellsAt('below').map((cell, index) => (
         <Words key={index} variant="small">
           {cell}
@@ -169,6 +172,7 @@ const styles = StyleSheet.create({
   cells: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingVertical: space.sm },
   cell: { fontSize: 15 },
   compact: { flex: 1, paddingVertical: space.md, gap: space.sm },
+  footnote: { marginTop: -space.xs },
   summary: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   main: { flex: 1, minWidth: 0, gap: 2 },
   end: { alignItems: 'flex-end', gap: space.xs, maxWidth: '55%' },

@@ -8,6 +8,7 @@ export function VirtualList<Item>({ pinHeader, onEndReached, ...props }: Virtual
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       initialNumToRender={16}
+      maxToRenderPerBatch={5}
       windowSize={5}
       stickyHeaderIndices={pinHeader ? [0] : undefined}
       onEndReachedThreshold={1}

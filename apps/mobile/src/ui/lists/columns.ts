@@ -7,9 +7,9 @@ export interface Column<Item> {
   cell(item: Item): ReactNode;
   /**
    * Its place in a narrow row. The first column is the title, and the others are subtitles unless they say otherwise.
-   * `fact` is a subtitle that repeats the column's title, and `below` takes the row's whole width.
+   * `fact` is a subtitle that repeats the column's title, `footnote` is a fact on a line under the rest, and `below` takes the row's whole width.
    */
-  phone?: 'title' | 'subtitle' | 'fact' | 'value' | 'status' | 'below' | 'hidden';
+  phone?: 'title' | 'subtitle' | 'fact' | 'footnote' | 'value' | 'status' | 'below' | 'hidden';
   align?: 'right';
   flex?: number;
   width?: number;

@@ -3,7 +3,7 @@ import type { RefreshControlProps } from 'react-native';
 
 export interface VirtualListProps<Item> {
   data: readonly Item[];
-  keyExtractor(item: Item): string;
+  keyExtractor(item: Item, index: number): string;
   renderItem(info: { item: Item }): ReactElement;
   ListHeaderComponent?: ReactElement;
   ListEmptyComponent?: ReactElement;
