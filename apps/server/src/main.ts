@@ -2,6 +2,7 @@
 import { accept } from '@dms/domain/core';
 import { program } from 'commander';
 import { version } from '../../../package.json';
+import type { ImportOptions } from './cli/import';
 import { explainToOperator } from './platform/operator-error';
 import { postgresUrl, readSettings } from './platform/settings';
 
@@ -21,6 +22,20 @@ program
   .command('verify')
   .description('check that stock and money add up')
   .action(async () => (await import('./cli/verify')).verifyBooks(settings()));
+program
+  .command('import')
+  .description('load a CSV or XLSX sheet, all of it or none')
+  .argument('<kind>', 'products, prices, partners, stock, balances or order')
+  .argument('<file>')
+  .option('--column <field=header...>', 'take a field from this column or, with "field=", from none')
+  .option('--value <field=value...>', 'one value for all rows, where the file has no such column')
+  .option('--paise', 'the amounts are in paise')
+  .option('--make-skus', 'match products by name, and number the new ones')
+  .option('--preview', 'check the file and change nothing')
+  .option('--passwords <file>', 'write issued passwords to this new file instead of printing them')
+  .action(async (kind: string, file: string, options: ImportOptions) =>
+    (await import('./cli/import')).importFile(settings(), kind, file, options),
+  );
 program
   .command('backup')
   .description('write the database and the uploaded files to one file, while the server runs')

@@ -15,18 +15,26 @@ const trade = z.object({
 });
 export type TradeFigures = z.infer<typeof trade>;
 
+const waitingCount = z.int().default(0);
+
 /** How many records wait for the caller's next move. */
-const waiting = z.object({
-  ordersToApprove: z.int(),
-  ordersToDispatch: z.int(),
-  deliveriesToReceive: z.int(),
+export const waiting = z.object({
+  ordersToApprove: waitingCount,
+  ordersToDispatch: waitingCount,
+  deliveriesToReceive: waitingCount,
   /** Placed by or for the caller, and not yet answered by the seller. */
-  ordersWithSeller: z.int(),
-  kycToReview: z.int(),
-  incentivesToApprove: z.int(),
-  incentivesToPay: z.int(),
-  claimsToApprove: z.int(),
-  claimsToSettle: z.int(),
+  ordersWithSeller: waitingCount,
+  paymentsToConfirm: waitingCount,
+  returnsToAnswer: waitingCount,
+  nearExpiry: waitingCount,
+  recalledBatches: waitingCount,
+  proposalsToReview: waitingCount,
+  disputesToDecide: waitingCount,
+  kycToReview: waitingCount,
+  incentivesToApprove: waitingCount,
+  incentivesToPay: waitingCount,
+  claimsToApprove: waitingCount,
+  claimsToSettle: waitingCount,
 });
 export type Waiting = z.infer<typeof waiting>;
 
@@ -61,5 +69,5 @@ export const dashboardRoute = route({
   roles: who.everyone,
   input: z.object({ days: z.coerce.number().int().min(1).max(MAX_DAYS).default(30) }),
   output: dashboard,
-  topics: ['orders', 'deliveries', 'receivables', 'stock', 'partners', 'kyc', 'incentives', 'claims'],
+  topics: ['orders', 'deliveries', 'receivables', 'stock', 'partners', 'kyc', 'incentives', 'claims', 'recalls'],
 });

@@ -4,7 +4,7 @@ import { defineFeature } from '../../platform';
 
 declare global {
   interface Screens {
-    Incentives: undefined;
+    Incentives: { status?: string } | undefined;
     Incentive: { id: string };
     IncentiveRules: undefined;
   }

@@ -1,21 +1,10 @@
 import { periodOf } from '@dms/domain/core';
 import type { OrderStatus } from '@dms/domain/orders';
-import type { Waiting } from '@dms/domain/reports';
+import { waiting, type Waiting } from '@dms/domain/reports';
+import { nearExpiryUntil } from '@dms/domain/stock';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Reader } from '../../platform/commands';
 import { retailersOf } from '../access';
-
-const nothing: Waiting = {
-  ordersToApprove: 0,
-  ordersToDispatch: 0,
-  deliveriesToReceive: 0,
-  ordersWithSeller: 0,
-  kycToReview: 0,
-  incentivesToApprove: 0,
-  incentivesToPay: 0,
-  claimsToApprove: 0,
-  claimsToSettle: 0,
-};
 
 const count = <Schema, From extends keyof Schema>(rows: SelectQueryBuilder<Schema, From, object>) =>
   rows.select(sql<number>`count(*)`.as('count'));
@@ -25,8 +14,31 @@ function queuesOf({ db, caller, today }: Reader) {
   const asSeller = {
     ordersToApprove: count(orders('Placed').where('sellerOrgId', '=', caller.orgId)),
     ordersToDispatch: count(orders('Approved', 'PartlyDispatched').where('sellerOrgId', '=', caller.orgId)),
+    paymentsToConfirm: count(
+      db.selectFrom('paymentReports').where('sellerOrgId', '=', caller.orgId).where('status', '=', 'Reported'),
+    ),
+    returnsToAnswer: count(
+      db.selectFrom('returns').where('sellerOrgId', '=', caller.orgId).where('status', '=', 'Requested'),
+    ),
+    nearExpiry: count(
+      db
+        .selectFrom('stockItems')
+        .where('orgId', '=', caller.orgId)
+        .where('nextExpiry', '>=', today)
+        .where('nextExpiry', '<=', nearExpiryUntil(today)),
+    ),
   };
   const asBuyer = {
+    recalledBatches: count(
+      db
+        .selectFrom('stockBatches as held')
+        .innerJoin('batches', (join) =>
+          join.onRef('batches.productId', '=', 'held.productId').onRef('batches.batchNo', '=', 'held.batchNo'),
+        )
+        .where('orgId', '=', caller.orgId)
+        .where('unsaleable', '>', 0)
+        .where('recalledAt', 'is not', null),
+    ),
     ordersWithSeller: count(orders('Placed').where('buyerOrgId', '=', caller.orgId)),
     deliveriesToReceive: count(
       db.selectFrom('deliveryNotes').where('buyerOrgId', '=', caller.orgId).where('status', '=', 'Dispatched'),
@@ -42,6 +54,8 @@ function queuesOf({ db, caller, today }: Reader) {
       const [incentives, claims] = [db.selectFrom('incentives'), db.selectFrom('claims')];
       return {
         ...asSeller,
+        proposalsToReview: count(db.selectFrom('proposals').where('status', '=', 'Pending')),
+        disputesToDecide: count(db.selectFrom('disputes').where('status', '=', 'Open')),
         kycToReview: count(db.selectFrom('orgs').where('kycStatus', '=', 'Submitted')),
         incentivesToApprove: count(incentives.where('status', '=', 'Earned').where('period', '<', month)),
         incentivesToPay: count(incentives.where('status', '=', 'Approved').where('earned', '>', 0)),
@@ -56,5 +70,5 @@ function queuesOf({ db, caller, today }: Reader) {
 
 export async function waitingFor(reader: Reader): Promise<Waiting> {
   const counts = Object.entries(queuesOf(reader)).map(([name, queue]) => sql<number>`${queue}`.as(name));
-  return { ...nothing, ...(await reader.db.selectNoFrom(counts).executeTakeFirstOrThrow()) };
+  return waiting.parse(await reader.db.selectNoFrom(counts).executeTakeFirstOrThrow());
 }

@@ -1,6 +1,7 @@
 import type { Dashboard } from '@dms/domain/reports';
-import { navigate, useCanOpen, useFormat, useMe } from '../../../platform';
+import { navigate, useFormat, useMe } from '../../../platform';
 import { Actions, Board, Button } from '../../../ui';
+import { OrderAgainButton } from '../../cart';
 import { useText } from '../strings';
 import { CreditMeter, OverdueShield } from './Standing';
 import { figuresOf, useFigureName } from './Trend';
@@ -8,17 +9,22 @@ import { toApprove } from './WaitingWork';
 
 function NextAction({ figures }: { figures: Dashboard }) {
   const t = useText();
-  const canOpen = useCanOpen();
   const { role } = useMe();
-  const approves = figures.waiting.ordersToApprove > 0;
-  if (approves ? !canOpen('Orders') : role === 'admin' || !canOpen('Catalog')) return null;
-  return (
+  if (role === 'salesRep')
+    return (
+      <Actions>
+        <Button kind="next" label={t('todaysShops')} onPress={() => navigate('Today')} />
+      </Actions>
+    );
+  if (figures.waiting.ordersToApprove > 0)
+    return (
+      <Actions>
+        <Button kind="next" label={t('reviewOrders')} onPress={() => navigate(...toApprove)} />
+      </Actions>
+    );
+  return role === 'admin' ? null : (
     <Actions>
-      <Button
-        kind="next"
-        label={t(approves ? 'reviewOrders' : 'newOrder')}
-        onPress={() => (approves ? navigate(...toApprove) : navigate('Catalog'))}
-      />
+      <OrderAgainButton />
     </Actions>
   );
 }

@@ -1,6 +1,7 @@
 import { dashboardRoute } from '@dms/domain/reports';
 import { useRead, useStored } from '../../../platform';
 import { Columns, Loaded, Screen, Stack } from '../../../ui';
+import { FirstRunChecklist } from '../../sheets';
 import { Headline } from './Headline';
 import { Standing } from './Standing';
 import { Trend } from './Trend';
@@ -13,6 +14,7 @@ export default function HomeScreen() {
     <Loaded query={query}>
       {(figures) => (
         <Screen query={query}>
+          <FirstRunChecklist />
           <Columns min={320} gap="lg">
             <Stack gap="lg">
               <Headline figures={figures} />

@@ -39,7 +39,7 @@ export function Standing({ figures }: { figures: Dashboard }) {
           title={t(trades ? 'receivable' : 'shopsOwe')}
           value={f.rupees(figures.receivable)}
           status={<OverdueShield paise={figures.overdueReceivable} />}
-          to={trades ? ['Invoices', { direction: 'sales', status: 'open' }] : ['Partners']}
+          to={trades ? ['Invoices', { direction: 'sales', status: 'open' }] : ['Collections']}
         />
       )}
       {figures.credit && (
@@ -67,6 +67,10 @@ export function Standing({ figures }: { figures: Dashboard }) {
           to={['Incentives']}
         />
       )}
+      {figures.claimsDue !== 0 && (
+        <LinkRow title={t('claimsDue')} value={f.rupees(figures.claimsDue)} to={['Claims']} />
+      )}
+      {!trades && <LinkRow title={t('fieldReport')} to={['FieldReport']} />}
     </Section>
   );
 }

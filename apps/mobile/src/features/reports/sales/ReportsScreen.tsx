@@ -48,6 +48,7 @@ export default function ReportsScreen() {
       name="reports"
       route={reportRoutes.sales}
       request={{ ...range, by }}
+      actions={[{ label: t('fieldReport'), onPress: () => navigate('FieldReport') }]}
       exportAs="sales-report"
       filters={isAdmin && by === 'partner' ? [...always, tierTabs] : always}
       header={
