@@ -14,13 +14,17 @@ export interface Spelling {
   inPaise: boolean;
 }
 
+const IS_PLAIN = /^(?:\w[!-~]*(?: [!-~]+)*)?$/;
+
 /** A cell without stray spaces, and without the wrappings that keep a spreadsheet from changing it. */
 export const tidy = (cell: string): string =>
-  cell
-    .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .replace(/^="(.*)"$|^'([=+\-@].*|\d+)$/, '$1$2');
+  IS_PLAIN.test(cell)
+    ? cell
+    : cell
+        .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
+        .replace(/\s+/g, ' ')
+        .trim()
+        .replace(/^="(.*)"$|^'([=+\-@].*|\d+)$/, '$1$2');
 
 /** What two spellings of one name have in common. */
 export const nameKeyOf = (name: string): string => tidy(name).normalize().toLowerCase();
@@ -53,6 +57,7 @@ const ambiguous = (text: string) =>
   );
 
 function readHundredths(text: string, { decimalComma }: Spelling): number | Unreadable {
+  if (/^\d{1,13}$/.test(text)) return Number(text) * 100;
   let figure = text
     .replace(/[०-९]/g, (digit) => String('०१२३४५६७८९'.indexOf(digit)))
     .replace(/^[−–]/, '-')

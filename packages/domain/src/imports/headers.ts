@@ -4,8 +4,11 @@ import { fieldsOf, type ImportKind } from './kinds';
 export interface SheetRow {
   /** As a spreadsheet numbers it. */
   number: number;
-  cells: string[];
+  /** Its cells with tabs between them, which a tidy cell never holds. A list for each row would take four times the memory. */
+  line: string;
 }
+
+export const cellsOf = ({ line }: SheetRow): string[] => line.split('\t');
 
 /** Title rows may push the header this far down. */
 export const HEADER_SEARCH_ROWS = 30;
@@ -35,16 +38,13 @@ export function guessColumns(kind: ImportKind, headers: string[]): Record<string
 /** The row that names the most fields or, if none names two, the widest. */
 export function findHeader(kind: ImportKind, rows: readonly SheetRow[]): { index: number; score: number } {
   let best = { index: 0, score: 0 };
-  for (const [index, { cells }] of rows.slice(0, HEADER_SEARCH_ROWS).entries()) {
+  for (const [index, cells] of rows.slice(0, HEADER_SEARCH_ROWS).map(cellsOf).entries()) {
     const named = Object.keys(guessColumns(kind, cells)).length;
-    const score = (named > 1 ? named * 1_000 : 0) + (named > 1 ? 0 : cells.filter(Boolean).length);
+    const score = named > 1 ? named * 1_000 : cells.filter(Boolean).length;
     if (score > best.score) best = { index, score };
   }
   return best;
 }
-
-export const sameHeaders = (a: string[], b: string[]): boolean =>
-  a.length === b.length && a.every((cell, index) => cell === b[index]);
 
 const TOTAL = /^((grand|sub|net|page)[ -]?)?totals?( \(.*\)| of .*| items| ?:.*)?$|^(कुल( योग)?|योग|जोड़)$/i;
 

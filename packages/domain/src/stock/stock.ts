@@ -69,6 +69,8 @@ const ledgerEntry = z.object({
   reason: z.enum(ledgerReasons).nullable(),
   unsaleableQty: z.int(),
   refId: z.string(),
+  /** Set for goods that came back against no invoice. Any other return's `refId` is its invoice. */
+  returnId: z.string().nullable(),
   at: z.string(),
   byName: z.string().nullable(),
 });

@@ -39,7 +39,7 @@ export function Imported({ kind, fileName, applied, onMore }: Props) {
   return (
     <Screen
       width="form"
-      title={t(kind)}
+      title={t('importOf', { kind: t(kind) })}
       footer={
         <Actions>
           {isSaved && <Button label={t('importMore')} onPress={onMore} />}

@@ -122,7 +122,7 @@ export function Preview({ id, name, kind, onAnother, onApplied }: Props) {
   );
 
   return (
-    <Screen title={t(kind)} footer={footer}>
+    <Screen title={t('importOf', { kind: t(kind) })} footer={footer}>
       <Loaded query={query}>
         {(preview) => (
           <>

@@ -1,6 +1,7 @@
 import { defineStrings } from '../../platform';
 
 export const useText = defineStrings('sheets', {
+  importOf: ['Import: {{kind}}', 'इम्पोर्ट: {{kind}}'],
   what: ['What to import', 'क्या इम्पोर्ट करना है'],
   products: ['Products', 'उत्पाद'],
   productsHint: [

@@ -64,8 +64,9 @@ export default function StockItemScreen() {
             items={ledger.items}
             keyOf={({ id }) => id}
             onEndReached={ledger.loadMore}
-            onOpen={({ type, refId }) =>
-              type !== 'Adjust' && navigate(type === 'Return' ? 'Invoice' : 'Delivery', { id: refId })
+            onOpen={({ type, refId, returnId }) =>
+              type !== 'Adjust' &&
+              navigate(returnId ? 'Return' : type === 'Return' ? 'Invoice' : 'Delivery', { id: refId })
             }
             header={
               <Stack gap="lg">

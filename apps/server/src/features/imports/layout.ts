@@ -1,18 +1,20 @@
+import { found } from '@dms/domain/core';
 import {
+  cellsOf,
   fieldsOf,
   findHeader,
   guessColumns,
   importRefusals,
   importRules,
   isTotalLabel,
-  sameHeaders,
   type ImportChoices,
   type ImportKind,
   type SheetRow,
 } from '@dms/domain/imports';
 
 export interface Layout {
-  header: SheetRow;
+  headerRow: number;
+  headers: string[];
   /** The column of each field that has one. */
   columns: Record<string, number>;
   records: SheetRow[];
@@ -20,13 +22,24 @@ export interface Layout {
   passedOver: number[];
 }
 
-const filledIn = ({ cells }: SheetRow) => cells.filter(Boolean);
-const isFigure = (cell: string) => /\d/.test(cell) && !/\p{L}{4}/u.test(cell);
+const isRule = ({ line }: SheetRow) => /^[-=_*\t]{2,}$/.test(line);
+const figureIn = (cell = '') => Number(cell.replace(/^\D+|[^\d.]/g, ''));
+
+/** Whether some figure of a row is the sum of the column above it. */
+function addsUp(total: string[], above: SheetRow[]): boolean {
+  const sums = total.map(() => 0);
+  for (const row of above)
+    cellsOf(row).forEach((cell, column) => (sums[column] = (sums[column] ?? 0) + figureIn(cell)));
+  return total.some((cell, column) => /\d/.test(cell) && Math.abs((sums[column] ?? 0) - figureIn(cell)) < 0.005);
+}
 
 /** Finds the header, the columns and the records among a sheet's titles, totals and notes. */
 export function layOut(kind: ImportKind, rows: SheetRow[], choices: ImportChoices): Layout {
-  const [header = { number: 1, cells: [] }, ...below] = rows.slice(findHeader(kind, rows).index);
-  const chosen = { ...guessColumns(kind, header.cells), ...choices.columns };
+  const { index: headerIndex } = findHeader(kind, rows);
+  const header = found(rows[headerIndex]);
+  const below = rows.slice(headerIndex + 1);
+  const headers = cellsOf(header);
+  const chosen = { ...guessColumns(kind, headers), ...choices.columns };
   const columns: Record<string, number> = {};
   for (const name of Object.keys(fieldsOf(kind))) if (chosen[name] != null) columns[name] = chosen[name];
   const taken = Object.values(columns);
@@ -35,44 +48,31 @@ export function layOut(kind: ImportKind, rows: SheetRow[], choices: ImportChoice
   );
 
   // A product may be named "Total", but then its row names something else too.
-  const isTotal = (row: SheetRow) =>
-    row.cells.some(isTotalLabel) && naming.every((column) => !row.cells[column] || isTotalLabel(row.cells[column]));
-  const isRule = (row: SheetRow) => filledIn(row).every((cell) => /^[-=_*]{2,}$/.test(cell));
-  const isBesideTheTable = ({ cells }: SheetRow) =>
-    taken.length > 0 && cells.length <= header.cells.length && taken.every((column) => !cells[column]);
+  const isTotal = (cells: string[]) =>
+    naming.every((column) => !cells[column] || isTotalLabel(cells[column])) && cells.some(isTotalLabel);
+  const isNameless = (cells: string[]) => naming.length > 0 && naming.every((column) => !cells[column]);
+  const isBesideTheTable = (cells: string[]) =>
+    taken.length > 0 && cells.length <= headers.length && taken.every((column) => !cells[column]);
 
-  const lastWide = below.findLastIndex((row) => filledIn(row).length > 1);
+  // Lines of one cell are notes only where a gap or the totals part them from the table.
+  const lastWide = below.findLastIndex((row) => cellsOf(row).filter(Boolean).length > 1);
   const [lastRow, firstAfter] = [below[lastWide], below[lastWide + 1]];
-  const endsInNotes = lastRow && firstAfter && (isTotal(lastRow) || firstAfter.number > lastRow.number + 1);
-  const isBareTotal = (row: SheetRow) =>
-    naming.length > 0 &&
-    naming.every((column) => !row.cells[column]) &&
-    filledIn(row).every(isFigure) &&
-    addsUp(row, below);
+  const endsInNotes = lastRow && firstAfter && (isTotal(cellsOf(lastRow)) || firstAfter.number > lastRow.number + 1);
 
   const records: SheetRow[] = [];
   const passedOver: number[] = [];
   for (const [index, row] of below.entries()) {
-    const isRecord = !(
-      isTotal(row) ||
+    const cells = cellsOf(row);
+    const isPassedOver =
+      row.line === header.line ||
       isRule(row) ||
-      isBesideTheTable(row) ||
-      sameHeaders(row.cells, header.cells) ||
+      isTotal(cells) ||
+      isBesideTheTable(cells) ||
       (index > lastWide && endsInNotes) ||
-      (index > 0 && index === below.length - 1 && isBareTotal(row))
-    );
-    if (isRecord) records.push(row);
-    else passedOver.push(row.number);
+      (index === below.length - 1 && isNameless(cells) && addsUp(cells, records));
+    if (isPassedOver) passedOver.push(row.number);
+    else records.push(row);
   }
   if (records.length > importRules[kind].maxRows) throw importRefusals.tooManyRows(importRules[kind].maxRows);
-  return { header, columns, records, passedOver };
-}
-
-const digitsOf = (cell = '') => Number(cell.replace(/^\D+|[^\d.]/g, ''));
-
-/** Whether some figure of a last row is the sum of its column. Otherwise the row is a record that lacks its name. */
-function addsUp(total: SheetRow, rows: SheetRow[]): boolean {
-  const sumOf = (column: number) =>
-    rows.reduce((sum, row) => (row === total ? sum : sum + digitsOf(row.cells[column])), 0);
-  return total.cells.some((cell, column) => cell !== '' && Math.abs(sumOf(column) - digitsOf(cell)) < 0.005);
+  return { headerRow: header.number, headers, columns, records, passedOver };
 }

@@ -1,5 +1,6 @@
 import { describeProblem, type Language, type Phrase } from '@dms/domain/core';
 import {
+  cellsOf,
   columnLetter,
   fieldsOf,
   importNotes,
@@ -20,7 +21,6 @@ import {
   type ImportPreview,
   type ImportProblem,
   type Outcome,
-  type SheetRow,
   type Spelling,
   type ValuesOf,
 } from '@dms/domain/imports';
@@ -71,7 +71,7 @@ export class Review<Kind extends ImportKind> {
   readonly missing = new Set<string>();
   readonly samples: ImportPreview['samples'] = [];
   readonly notes = new Set<Phrase>();
-  private readonly firstRows = new Map<string, number>();
+  private readonly firstRows = new Map<string, Map<string, number>>();
 
   constructor(
     readonly kind: Kind,
@@ -94,14 +94,15 @@ export class Review<Kind extends ImportKind> {
     const fields = Object.entries(fieldsOf(this.kind)).filter(([name]) => this.has(name as FieldOf<Kind>));
     for (const [index, row] of records.entries()) {
       if (index % 1_000 === 0) await this.report('checking', index, records.length);
+      const cells = cellsOf(row);
       const entry: Entry<Kind> = { number: row.number, values: {} };
-      if (this.sheet.delimiter && row.cells.length > this.layout.header.cells.length) {
-        this.addProblem(row.number, columnLetter(row.cells.length - 1), rowProblems.moreCellsThanHeaders);
+      if (this.sheet.delimiter && cells.length > this.layout.headers.length) {
+        this.addProblem(row.number, columnLetter(cells.length - 1), rowProblems.moreCellsThanHeaders);
         continue;
       }
       for (const [name, { type, schema }] of fields) {
         const column = this.layout.columns[name];
-        const text = column === undefined ? tidy(this.choices.values[name] ?? '') : row.cells[column];
+        const text = column === undefined ? tidy(this.choices.values[name] ?? '') : cells[column];
         if (!text || text === '-') continue;
         // A value for all rows is typed in the app, in rupees and with a point.
         const read = readers[type](
@@ -114,7 +115,7 @@ export class Review<Kind extends ImportKind> {
         }
         const { data, error } = schema.safeParse(read);
         if (error?.issues[0]) this.refuse(entry, name as FieldOf<Kind>, describeProblem(error.issues[0]));
-        else Object.assign(entry.values, { [name]: data });
+        else (entry.values as Record<string, unknown>)[name] = data;
       }
       if (!this.refusedRows.has(row.number)) yield entry;
     }
@@ -141,8 +142,10 @@ export class Review<Kind extends ImportKind> {
 
   /** Refuses a row that says what an earlier one has said. */
   isFirstWith(entry: Entry<Kind>, field: FieldOf<Kind>, key: string, space: string = field): boolean {
-    const first = this.firstRows.get(`${space} ${key}`) ?? entry.number;
-    if (first === entry.number) this.firstRows.set(`${space} ${key}`, first);
+    const firstRows = this.firstRows.get(space) ?? new Map<string, number>();
+    this.firstRows.set(space, firstRows);
+    const first = firstRows.get(key) ?? entry.number;
+    if (first === entry.number) firstRows.set(key, first);
     else this.refuse(entry, field, rowProblems.repeats(first));
     return first === entry.number;
   }
@@ -159,7 +162,7 @@ export class Review<Kind extends ImportKind> {
   }
 
   headerOf(column: number): string {
-    return this.layout.header.cells[column] || columnLetter(column);
+    return this.layout.headers[column] || columnLetter(column);
   }
 
   private addProblem(row: number, column: string, sentence: Phrase): void {

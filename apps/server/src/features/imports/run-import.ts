@@ -1,5 +1,6 @@
 import { sumBy } from '@dms/domain/core';
 import {
+  cellsOf,
   importRefusals,
   PROBLEMS_SHOWN,
   type AppliedImport,
@@ -52,13 +53,13 @@ export async function checkSheet<Kind extends ImportKind>(
 const EXAMPLE_ROWS = 20;
 
 export function previewOf({ review, plan }: Checked, { language }: Reader): ImportPreview {
-  const { header, columns, records } = review.layout;
-  const top = records.slice(0, EXAMPLE_ROWS);
+  const { headerRow, headers, columns, records } = review.layout;
+  const top = records.slice(0, EXAMPLE_ROWS).map(cellsOf);
   return {
-    headerRow: header.number,
-    headers: header.cells.map((_, column) => ({
+    headerRow,
+    headers: headers.map((_, column) => ({
       name: review.headerOf(column).slice(0, 60),
-      example: top.find(({ cells }) => cells[column])?.cells[column]?.slice(0, 60) ?? '',
+      example: top.find((cells) => cells[column])?.[column]?.slice(0, 60) ?? '',
     })),
     columns,
     missing: [...review.missing],

@@ -57,10 +57,15 @@ function entriesSeenBy({ db, caller }: Reader, { productId, batchNo }: BatchRef)
     .where('entry.batchNo', '=', batchNo)
     .where(isNamedIn('entry'));
   if (caller.role === 'admin') return entries;
-  const isOwnTrade = (table: 'deliveryNotes' | 'invoices') =>
+  const isOwnTrade = (table: 'deliveryNotes' | 'invoices' | 'returns') =>
     sql<boolean>`exists (select 1 from ${sql.table(table)} where id = entry."refId" and "sellerOrgId" = ${caller.orgId})`;
   return entries.where((eb) =>
-    eb.or([eb('entry.orgId', '=', caller.orgId), isOwnTrade('deliveryNotes'), isOwnTrade('invoices')]),
+    eb.or([
+      eb('entry.orgId', '=', caller.orgId),
+      isOwnTrade('deliveryNotes'),
+      isOwnTrade('invoices'),
+      isOwnTrade('returns'),
+    ]),
   );
 }
 

@@ -52,8 +52,9 @@ export function listLedger({ db, caller }: Reader, input: Input<typeof stockRout
     .leftJoin('users', (join) =>
       join.onRef('users.id', '=', 'byUserId').onRef('users.orgId', '=', 'stockEntries.orgId'),
     )
+    .leftJoin('returns', 'returns.id', 'refId')
     .selectAll('stockEntries')
-    .select('users.name as byName')
+    .select(['users.name as byName', 'returns.id as returnId'])
     .where('stockEntries.orgId', '=', ownOrgOr(caller, input.orgId))
     .where('productId', '=', input.productId);
   return pageBy(entries, input, ['stockEntries.id']);

@@ -1,5 +1,5 @@
-import { Refusal } from '@dms/domain/core';
-import { findHeader, importLimits, importRefusals, type ImportKind } from '@dms/domain/imports';
+import { found, Refusal } from '@dms/domain/core';
+import { cellsOf, findHeader, importLimits, importRefusals, type ImportKind } from '@dms/domain/imports';
 import type { Sheet } from './sheet';
 
 export type { Sheet } from './sheet';
@@ -27,4 +27,4 @@ export async function readSheet(kind: ImportKind, bytes: Uint8Array): Promise<Sh
 }
 
 export const headersOf = (kind: ImportKind, { rows }: Sheet): string[] =>
-  rows[findHeader(kind, rows).index]?.cells ?? [];
+  cellsOf(found(rows[findHeader(kind, rows).index]));

@@ -25,7 +25,7 @@ export function rowCollector(kind: ImportKind) {
   function add(number: number, given: string[]): void {
     const cells = Array.from(given.slice(0, importLimits.columns), (cell = '') => tidy(cell));
     while (cells.at(-1) === '') cells.pop();
-    if (cells.length > 0) rows.push({ number, cells });
+    if (cells.length > 0) rows.push({ number, line: cells.join('\t') });
     if (rows.length > maxRows + 2 * HEADER_SEARCH_ROWS) throw importRefusals.tooManyRows(maxRows);
   }
   return { rows, add };

@@ -64,6 +64,8 @@ export const planPrices: Planner<'prices'> = async (reader, review) => {
     review.settle(entry, differences.length === 0 ? 'unchanged' : isNew ? 'created' : 'changed');
   }
 
+  // In the order of their indexes they are written faster, and so hold the lock less long.
+  prices.sort((a, b) => Number(a.productId > b.productId) - Number(a.productId < b.productId));
   return {
     async apply(tx) {
       const revision = await reviseRange(tx, range);

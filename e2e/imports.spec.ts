@@ -1,0 +1,66 @@
+import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
+import { button, choose, expect, expectAccessible, input, row, test, text } from './support';
+
+async function giveFile(page: Page, content: string) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose a file').click();
+  await (await chooser).setFiles({ name: 'sheet.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+}
+
+async function apply(page: Page) {
+  await button(page, 'Apply').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Apply' }).click();
+  await expect(text(page, /^Imported$/)).toBeVisible();
+}
+
+async function downloadBy(page: Page, label: string) {
+  const download = page.waitForEvent('download');
+  await button(page, label).click();
+  return download;
+}
+
+test('the admin corrects a preview, and applies it', async ({ world, open }) => {
+  const page = await open(world.admin, '/import', { on: 'desk' });
+  expect((await downloadBy(page, 'Template')).suggestedFilename()).toBe('products-template.xlsx');
+  await page.screenshot({ path: '/tmp/goods/shots/d-import.png' });
+  await giveFile(page, 'Item Code,Item Name,UOM,Rate,GST %\nA1,Atta,KG,"13,75",5');
+  await expect(row(page, 'Row 2 · Rate')).toContainText('13,75 can be read in two ways');
+  await expect(button(page, 'Apply')).toBeDisabled();
+  await page.screenshot({ path: '/tmp/goods/shots/d-refused.png' });
+
+  await button(page, 'Another file').click();
+  await giveFile(page, 'Category,name,cost\nVegetables,Onion,2100\nVegetables,आलू,2950');
+  await expect(text(page, 'Columns are missing')).toBeVisible();
+  await page.getByRole('checkbox', { name: /make SKUs/ }).click();
+  await choose(page, 'Column for Price', 'cost');
+  await page.getByRole('checkbox', { name: 'Amounts are in paise' }).click();
+  await input(page, 'Unit for all rows').fill('KG');
+  await input(page, 'Tax rate for all rows').fill('0');
+  await expect(row(page, 'आलू')).toContainText('₹29.50');
+  await expectAccessible(page);
+  await page.screenshot({ path: '/tmp/goods/shots/d-preview.png' });
+  await apply(page);
+  await button(page, 'Open the list').click();
+  await expect(row(page, 'Onion')).toContainText('21.00');
+});
+
+test('partners come in, and their passwords come back as a sheet', async ({ world, open }) => {
+  const page = await open(world.admin, '/import?kind=partners');
+  await expect(button(page, 'Choose a file')).toBeVisible();
+  await page.screenshot({ path: '/tmp/goods/shots/p-import.png' });
+  await giveFile(page, 'Party Name,Type,Seller,State,User ID\nOm Stores,Retailer,Mutha Distributors,Maharashtra,om');
+  await expect(text(page, '1 row is ready')).toBeVisible();
+  await page.screenshot({ path: '/tmp/goods/shots/p-preview.png' });
+  await apply(page);
+  await page.screenshot({ path: '/tmp/goods/shots/p-done.png' });
+  const sheet = await downloadBy(page, 'Save the passwords');
+  expect(await readFile(await sheet.path(), 'utf8')).toMatch(/Om Stores,om,\w{12}/);
+});
+
+test("a shop's order sheet fills its cart", async ({ world, open }) => {
+  const page = await open(world.retailer, '/import');
+  await giveFile(page, 'Item,Qty\nSoap,4\nTea,2');
+  await button(page, 'Put in the cart').click();
+  await expect(text(page, '₹600.00')).toBeVisible();
+});
