@@ -1,72 +1,146 @@
-import { userRoutes } from '@dms/domain/accounts';
-import { API_PREFIX, takesJsonBody, type Route } from '@dms/domain/core';
+import { SOCKET_SIGNED_OUT } from '@dms/domain/core';
 import { describe, expect, it } from 'vitest';
-import { endpoints } from '../src/features';
-import { openWorld, rupees } from './support/world';
+import { authenticate } from '../src/features/accounts';
+import type { Caller } from '../src/platform/commands';
+import { channelsOf, type Change } from '../src/platform/live/changes';
+import { expectationsFor, routeNameOf } from './support/expectations';
+import { attemptOf, rollBackWrites, send } from './support/rehearsal';
+import { openScene, routes, type Part, type Scene } from './support/scene';
+import { listenAs } from './support/world';
 
-const guarded = endpoints.map(({ route }) => route).filter(({ roles }) => roles !== 'public');
+const outsiders: Part[] = ['sibling', 'rival', 'stranger', 'otherRep', 'parent'];
 
-async function attempt({ url, token }: { url: string; token?: string }, route: Route, id = 'x', query = {}) {
-  const response = await fetch(`${url}${API_PREFIX}${route.path.replace(/:\w+/g, id)}?${new URLSearchParams(query)}`, {
-    method: route.method,
-    headers: { authorization: `Bearer ${token}`, ...(takesJsonBody(route) && { 'content-type': 'application/json' }) },
-    body: takesJsonBody(route) ? '{}' : undefined,
-  });
-  return { route: `${route.method} ${route.path}`, status: response.status, body: await response.text() };
+/** What any approved user may hear has changed. A sibling also hears of its own seller's stock. */
+const publicTopics = ['products', 'schemes', 'availability', 'incentives', 'recalls'];
+
+/** The commands in the table that are rightly an outsider's business. */
+const concernsOthers: Record<string, Part[]> = {
+  'POST /orgs/:id/move': ['sibling', 'rival'],
+  'POST /claims/:id/approve': ['parent'],
+  'POST /claims/:id/settle': ['parent'],
+  'POST /return-requests': ['parent'],
+  'PATCH /billing-settings': ['parent', 'sibling', 'stranger'],
+};
+
+/** What only the parties to the trade may learn. The seller's own seller knows the seller, but not its shops. */
+function secretsFrom(part: Part, { records, cast }: Scene): string[] {
+  const ids = Object.values(records).map(({ id }) => id);
+  const ofSeller = part === 'parent' || part === 'sibling' ? [] : [cast.seller.orgId, 'Mutha'];
+  return [...ids, ...ofSeller, cast.buyer.orgId, cast.buyer.userId, 'Ganesh Kirana'];
 }
 
 describe('every route', () => {
-  it('turns away the signed out, the deactivated, pending KYC and the roles that it does not name', async () => {
-    const world = await openWorld();
-    const pending = await world.addPartner('retailer', { kycVerified: false });
-    const gone = await world.addPartner('retailer');
-    await world.admin.call(userRoutes.update, { id: gone.userId, active: false });
-    const { admin, superStockist, distributor, retailer, rep: salesRep } = world;
-
-    for (const route of guarded) {
-      const outsiders = Object.entries({ admin, superStockist, distributor, retailer, salesRep })
-        .filter(([role]) => !route.roles.includes(role as never))
-        .map(([, actor]) => actor);
-      for (const caller of [{ url: world.url }, gone])
-        expect(await attempt(caller, route)).toMatchObject({ status: 401 });
-      for (const caller of route.openBefore ? outsiders : [...outsiders, pending]) {
-        expect(await attempt(caller, route)).toMatchObject({ status: 403 });
-      }
-    }
+  it('has an expectation', async () => {
+    const expected = new Set(Object.keys(expectationsFor(await openScene())).map(routeNameOf));
+    expect([...expected].sort()).toEqual([...routes.keys()].sort());
   });
 
-  it("shows nothing of a shop's trade to a sibling, another distributor or another territory's rep", async () => {
-    const world = await openWorld();
-    const note = await world.delivered({ soap: 5 });
-    const payment = await world.distributor.pay(note, rupees(100));
-    const { orgId, userId } = world.retailer;
-    const records = [note.id, note.orderId, note.invoiceId, payment.id, orgId, userId];
-    const strangers = [
-      await world.addPartner('retailer'),
-      await world.addPartner('distributor'),
-      await world.addUser(world.admin.orgId, 'salesRep', { territory: 'Nashik' }),
+  it('serves those whom its expectation names, refuses all others, and shows outsiders nothing', async () => {
+    const scene = await openScene();
+    const { world, cast } = scene;
+    const faults: string[] = [];
+    let changes: Change[] = [];
+    const { seq: lastChange } = await world.services.database.reader
+      .selectFrom('changes')
+      .select(({ fn }) => fn.max('seq').as('seq'))
+      .executeTakeFirstOrThrow();
+    rollBackWrites(world, async (db) => {
+      const rows = await db.selectFrom('changes').select('payload').where('seq', '>', lastChange).execute();
+      const audited = await db.selectFrom('auditEntries').select('action').orderBy('id', 'desc').limit(1).execute();
+      for (const { action } of audited)
+        if (!routes.get(action)?.deed) faults.push(`${action} has no words for the audit log`);
+      changes.push(...(rows.flatMap(({ payload }) => payload) as Change[]));
+    });
+    const hearsOf = async (part: Part) => {
+      const caller = (await authenticate(world.services, cast[part].token)) as Caller;
+      const isHeard = (change: Change) =>
+        'notice' in change
+          ? change.recipients.some(({ userId }) => userId === caller.userId)
+          : 'topic' in change &&
+            !publicTopics.includes(change.topic) &&
+            change.channels.some((one) => channelsOf(caller).includes(one));
+      return changes.some(isHeard);
+    };
+
+    for (const [line, [allowed, request = {}]] of Object.entries(expectationsFor(scene))) {
+      const route = routes.get(routeNameOf(line))!;
+      const attempt = attemptOf(route, request);
+      if (route.roles !== 'public' && (await send({ url: world.url }, route, attempt)).status !== 401)
+        faults.push(`${line} serves the signed out`);
+
+      for (const part of Object.keys(cast) as Part[]) {
+        changes = [];
+        const { status, text } = await send(cast[part], route, attempt);
+        const refusal = part === 'deactivated' ? 401 : 403;
+        // A rule may still say no to someone who is allowed to ask.
+        const expected = allowed.includes(part) ? [200, 409] : [refusal];
+        if (!expected.includes(status)) faults.push(`${line} as ${part}: ${status} ${text.slice(0, 120)}`);
+        if (status !== 200 && changes.length > 0) faults.push(`${line} as ${part} wrote, though refused`);
+        if (outsiders.includes(part)) {
+          const leaks = secretsFrom(part, scene).filter(
+            (secret) => text.includes(secret) && !JSON.stringify(request).includes(secret),
+          );
+          if (leaks.length > 0) faults.push(`${line} shows ${part} ${leaks}`);
+        } else {
+          for (const outsider of outsiders.filter((one) => !concernsOthers[line]?.includes(one)))
+            if (await hearsOf(outsider)) faults.push(`${line} as ${part} reaches the socket of ${outsider}`);
+        }
+      }
+    }
+    expect(faults).toEqual([]);
+  });
+
+  it('shows outsiders nothing when they name the parties in its query', async () => {
+    const scene = await openScene();
+    const { seller, buyer } = scene.cast;
+    const namings = [
+      ...[buyer, seller].flatMap(({ orgId }) =>
+        ['orgId', 'buyerOrgId', 'sellerOrgId', 'parentOrgId'].map((name) => ({ [name]: orgId })),
+      ),
+      { territory: 'Pune' },
+      { orderId: scene.partlySent.id, invoiceId: scene.invoice.id, recordId: scene.placed.id },
+      { q: 'Ganesh' },
     ];
-    const dates = { from: '2027-04-01', to: '2027-04-30' };
-    const naming = { ...dates, orgId, buyerOrgId: orgId, sellerOrgId: world.distributor.orgId };
-
-    for (const route of guarded.filter(({ method }) => method === 'GET')) {
-      for (const stranger of strangers) {
-        if (route.path.includes(':')) {
-          for (const id of records)
-            expect(await attempt(stranger, route, id, naming)).not.toMatchObject({
-              status: 200,
-              body: expect.not.stringContaining('"items":[]'),
-            });
-          continue;
-        }
-        for (const query of [dates, naming]) {
-          const { body } = await attempt(stranger, route, '', query);
-          expect(
-            [...records, 'Ganesh Kirana'].filter((mark) => body.includes(mark)),
-            route.path,
-          ).toEqual([]);
+    const faults: string[] = [];
+    for (const [line, [, request = {}]] of Object.entries(expectationsFor(scene))) {
+      const route = routes.get(routeNameOf(line))!;
+      if (route.method !== 'GET') continue;
+      for (const naming of namings.filter((one) => Object.keys(one).some((name) => name in route.input.shape))) {
+        for (const part of outsiders) {
+          const { text } = await send(scene.cast[part], route, attemptOf(route, { ...request, ...naming }));
+          if (secretsFrom(part, scene).some((secret) => text.includes(secret)))
+            faults.push(`${line} ${JSON.stringify(naming)} as ${part}`);
         }
       }
     }
+    expect(faults).toEqual([]);
   });
+});
+
+it('tells the sockets of the parties about their trade, and no others', async () => {
+  const sockets = {} as Record<Part, Awaited<ReturnType<typeof listenAs>>>;
+  const { cast, world } = await openScene(async (cast) => {
+    for (const part of Object.keys(cast) as Part[]) sockets[part] = await listenAs(cast[part]);
+  });
+  // Changes arrive in order, so once this one has, so have all before it.
+  await world.addScheme('soap', { type: 'flat', value: 1 });
+  await cast.pending.call(routes.get('DELETE /sessions/current')!, {});
+  await sockets.pending.closed;
+  for (const part of outsiders) await expect.poll(sockets[part].topics).toContain('schemes');
+
+  for (const part of ['buyer', 'seller', 'clerk', 'rep', 'admin'] as const)
+    expect(sockets[part].topics()).toContain('orders');
+  for (const part of outsiders.filter((one) => one !== 'parent')) {
+    expect(
+      sockets[part].messages.filter(({ type }) => type === 'notification'),
+      part,
+    ).toEqual([]);
+    expect(
+      sockets[part].topics().filter((topic) => !publicTopics.includes(topic)),
+      part,
+    ).toEqual([]);
+  }
+  expect(sockets.parent.topics()).not.toContain('orders');
+  expect(sockets.pending.topics()).not.toContain('availability');
+  expect(await sockets.deactivated.closed).toBe(SOCKET_SIGNED_OUT);
 });
