@@ -147,6 +147,10 @@ test("rep's day", async ({ world, open }) => {
     await expect(text(phone, '₹390.00 + ₹0.00 tax')).toBeVisible();
     await button(phone, 'Place order').click();
     await expect.poll(() => sai.account()).toMatchObject({ exposure: rupees(390) });
+    await phone.goto(`/today/${retailer.orgId}`);
+    await row(phone, 'Note a collection').click();
+    await expect(text(phone, /Ganesh Kirana/)).toBeVisible();
+    await expect(input(phone, 'Amount')).toBeVisible();
     await expect(row(office, 'Pune')).toContainText(/443₹600.00.*10%/);
     await row(office, 'Pune').getByRole('button').first().click();
     await expect(row(office, 'Om Provision')).toContainText('Shop closed');

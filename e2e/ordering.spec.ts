@@ -5,6 +5,15 @@ import { button, choose, expect, expectAccessible, input, row, rupees, test, tex
 const search = (page: Page) => page.getByRole('searchbox').filter({ visible: true });
 const chip = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
 
+/** The copy of the latest orders is fetched in the background, and no screen says when. */
+const holdsOrders = (page: Page) =>
+  page.evaluate<boolean>(`new Promise((resolve) => {
+    indexedDB.open('keyval-store').onsuccess = ({ target }) => {
+      const keys = target.result.transaction('keyval').objectStore('keyval').getAllKeys();
+      keys.onsuccess = () => resolve(keys.result.some((key) => key.startsWith('orders/')));
+    };
+  })`);
+
 async function endOrder(page: Page, action: string, reason: string) {
   await button(page, action).click();
   await input(page, 'Reason').fill(reason);
@@ -56,12 +65,23 @@ test('the admin prices a product and edits a scheme, and a seller gives a shop i
   await row(admin, 'Soap').click();
   await input(admin, 'MRP').fill('120');
   await input(admin, 'Brand').fill('Nirmal');
+  const picker = admin.waitForEvent('filechooser');
+  await button(admin, 'Choose picture').click();
+  await (
+    await picker
+  ).setFiles({
+    name: 'soap.png',
+    mimeType: 'image/png',
+    buffer: await admin.screenshot({ clip: { x: 0, y: 0, width: 60, height: 60 } }),
+  });
+  await expect(button(admin, 'Remove Picture')).toBeVisible();
   await input(admin, 'Retailer').fill('121');
   await button(admin, 'Save').click();
   await expect(text(admin, 'With GST this is above the MRP of 120.00')).toBeVisible();
   await input(admin, 'Retailer').fill('90');
   await button(admin, 'Save').click();
   await expect(row(shop, 'Soap')).toContainText(/₹90.00.*Margin 25%/);
+  await expect(row(shop, 'Soap').getByRole('img', { name: 'Soap' }).first()).toBeVisible();
 
   await admin.goto(`/schemes/${id}`);
   await button(admin, 'Edit').click();
@@ -69,6 +89,10 @@ test('the admin prices a product and edits a scheme, and a seller gives a shop i
   await input(admin, 'Minimum quantity, slab 2').fill('24');
   await input(admin, 'Discount, slab 2').fill('10');
   await choose(admin, 'Territories', 'Pune');
+  await button(admin, 'Done').click();
+  await button(admin, /^Products/).click();
+  await button(admin, 'Choose all of these').click();
+  await expect(admin.getByRole('checkbox', { name: /^Tea/ })).toBeChecked();
   await button(admin, 'Done').click();
   await input(admin, 'Budget').fill('5000');
   await button(admin, 'Save').click();
@@ -105,7 +129,7 @@ test('offline, a shop filters and searches the catalog, prices its cart and open
   const order = await world.retailer.place({ tea: 7 });
   const shop = await open(world.retailer, '/catalog');
   await expect(row(shop, 'Amla')).toBeVisible();
-  await shop.waitForLoadState('networkidle');
+  await expect.poll(() => holdsOrders(shop)).toBe(true);
   await shop.context().setOffline(true);
 
   const rows = shop.getByTestId('row').filter({ visible: true });

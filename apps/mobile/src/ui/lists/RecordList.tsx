@@ -137,19 +137,20 @@ function ListFrame<Item>(props: FrameProps<Item>) {
   // The record stays open when an action on it takes it out of the list.
   const inPane = openKey === undefined ? undefined : (items.find((item) => keyOf(item) === openKey) ?? opened);
 
+  function clearAll() {
+    searchFor('');
+    narrowing.clear();
+  }
+
   function whenEmpty() {
     if (query && !hasAnswer(query)) return <NoAnswer query={query} />;
     if (!narrowing.q && !narrowing.narrowed) return <EmptyState title={t('nothingYet')} {...props.empty} />;
-    const clear = () => {
-      searchFor('');
-      narrowing.clear();
-    };
     return (
       <EmptyState
         icon={mdiMagnify}
         title={t('noMatches')}
         message={t('noMatchesHint')}
-        action={<Button label={t('clearFilters')} onPress={clear} />}
+        action={<Button label={t('clearFilters')} onPress={clearAll} />}
       />
     );
   }

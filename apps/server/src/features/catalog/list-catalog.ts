@@ -24,7 +24,7 @@ export async function availabilityAt({ db, today }: Reader, orgId: string): Prom
   return available;
 }
 
-/** The seller's stock and the buyer's own prices, in one round trip. */
+/** The seller's stock and the buyer's own prices, in one round trip. Own prices are few, so all are read. */
 const figuresOf = prepared((db, { sellerOrgId, buyerOrgId, ids, today }: Trade & { ids: string[]; today: string }) =>
   db
     .selectFrom('stockItems')
@@ -35,8 +35,7 @@ const figuresOf = prepared((db, { sellerOrgId, buyerOrgId, ids, today }: Trade &
       db
         .selectFrom('prices')
         .select(['productId', 'price as figure', sql<number>`1`.as('isPrice')])
-        .where('audience', '=', buyerOrgId)
-        .where(anyOf('productId', ids)),
+        .where('audience', '=', buyerOrgId),
     ),
 );
 
