@@ -3,7 +3,7 @@ import { accountRefusals, type accountRoutes } from '@dms/domain/receivables';
 import type { Command } from '../../platform/commands';
 import { anyOf, type Db, type Row } from '../../platform/database';
 import { newId } from '../../platform/ids';
-import { announce, ownOrgOr, type Parties, type Trade } from '../access';
+import { ownOrgOr, type Parties, type Trade } from '../access';
 import { partiesOnRecord } from './documents';
 import { refuseFuture } from './record-payment';
 
@@ -74,7 +74,8 @@ export async function recordOpeningBills(tx: Command, given: OpeningBill[]): Pro
   const { db } = tx;
   const buyerIds = [...new Set(given.map(({ buyerOrgId }) => buyerOrgId))];
   await db.lock('orgs', buyerIds);
-  const orgIds = [...buyerIds, ...new Set(given.map(({ sellerOrgId }) => sellerOrgId))];
+  const sellerIds = [...new Set(given.map(({ sellerOrgId }) => sellerOrgId))];
+  const orgIds = [...buyerIds, ...sellerIds];
   const orgs = new Map(
     (await db.selectFrom('orgs').selectAll().where(anyOf('id', orgIds)).execute()).map((org) => [org.id, org]),
   );
@@ -82,7 +83,7 @@ export async function recordOpeningBills(tx: Command, given: OpeningBill[]): Pro
   const accounts = new Map(held.map((account) => [pairOf(account), account]));
   const entered = await enteredOpenings(db, buyerIds);
 
-  const touched = new Map<Row<'tradeAccounts'>, Parties>();
+  const touched = new Set<Row<'tradeAccounts'>>();
   const bills: Row<'invoices'>[] = [];
   const credits: Row<'creditNotes'>[] = [];
   const entries = given.map((opening): Row<'accountEntries'> => {
@@ -97,7 +98,7 @@ export async function recordOpeningBills(tx: Command, given: OpeningBill[]): Pro
       seller: found(orgs.get(sellerOrgId)),
       buyer: found(orgs.get(buyerOrgId)),
     };
-    touched.set(account, parties);
+    touched.add(account);
     const entry = (id: string) => ({
       id,
       sellerOrgId,
@@ -127,14 +128,20 @@ export async function recordOpeningBills(tx: Command, given: OpeningBill[]): Pro
   await db.updateRows(
     'tradeAccounts',
     ['buyerOrgId', 'sellerOrgId'],
-    Array.from(touched.keys(), ({ buyerOrgId, sellerOrgId, outstanding, onAccount }) => ({
+    Array.from(touched, ({ buyerOrgId, sellerOrgId, outstanding, onAccount }) => ({
       buyerOrgId,
       sellerOrgId,
       outstanding,
       onAccount,
     })),
   );
-  for (const parties of touched.values()) announce(tx, 'receivables', parties);
+  // One hint for each seller and territory, since an import may touch every shop.
+  const territories = new Set([...orgs.values()].flatMap(({ territory }) => territory ?? []));
+  tx.changed('receivables', [
+    'admins',
+    ...sellerIds.flatMap((id) => [`org:${id}`, `buyersOf:${id}`] as const),
+    ...Array.from(territories, (name) => `territory:${name}` as const),
+  ]);
   return entries;
 }
 
