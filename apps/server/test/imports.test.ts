@@ -86,19 +86,22 @@ describe('products', () => {
       ]);
   });
 
-  it("reads Excel's percent, padded and date cells", async () => {
+  it.each(['xlsx', 'xls'] as const)('reads percent, padded and date cells in %s', async (format) => {
     const { admin } = await openWorld();
-    const products = workbookOf([
-      HEADERS.split(','),
-      [{ t: 'n', v: 17, z: '0000' }, 'Oil', 'PCS', 0.1 + 0.2, { t: 'n', v: 0.18, z: '0%' }],
-    ]);
+    const products = workbookOf(
+      [HEADERS.split(','), [{ t: 'n', v: 17, z: '0000' }, 'Oil', 'PCS', 0.1 + 0.2, { t: 'n', v: 0.18, z: '0%' }]],
+      format,
+    );
     expect((await previewOf(admin, 'products', products)).samples).toMatchObject([
       { values: { sku: '0017', price: 30, taxRate: 1800 } },
     ]);
-    const stock = workbookOf([
-      ['Code', 'Qty', 'Batch', 'Exp'],
-      ['soap', 5, 'b1', { t: 'n', v: 46845, z: 'm/d/yy' }],
-    ]);
+    const stock = workbookOf(
+      [
+        ['Code', 'Qty', 'Batch', 'Exp'],
+        ['soap', 5, 'b1', { t: 'n', v: 46845, z: 'm/d/yy' }],
+      ],
+      format,
+    );
     expect((await previewOf(admin, 'stock', stock)).samples).toMatchObject([
       { values: { batchNo: 'B1', expiry: '2028-04-02' } },
     ]);
@@ -119,7 +122,7 @@ describe('products', () => {
 
   it('refuses a file past its limits, and what is not a sheet', async () => {
     const { admin } = await openWorld();
-    const bomb = zipSync({ 'xl/worksheets/sheet1.xml': new Uint8Array(importLimits.unpackedBytes + 1) }, { level: 1 });
+    const bomb = zipSync({ 'xl/workbook.xml': new Uint8Array(importLimits.unpackedBytes + 1) }, { level: 1 });
     await expect(send(admin, 'products', bomb)).rejects.toMatchObject({ code: 'unpacksTooLarge' });
     const understated = Buffer.from(bomb);
     understated.writeUInt32LE(1_000, understated.lastIndexOf('PK\x01\x02', undefined, 'latin1') + 24);

@@ -31,8 +31,8 @@ export const previewOf = async (actor: Actor, kind: ImportKind, content: Content
 export const imported = async (actor: Actor, kind: ImportKind, content: Content, choices: Choices = {}) =>
   actor.call(importRoutes.apply, { ...(await send(actor, kind, content)), ...choices });
 
-export function workbookOf(rows: (string | number | CellObject)[][]): Uint8Array {
-  return write(utils.book_new(utils.aoa_to_sheet(rows)), { type: 'buffer', bookType: 'xlsx' }) as Uint8Array;
+export function workbookOf(rows: (string | number | CellObject)[][], bookType: 'xlsx' | 'xls'): Uint8Array {
+  return write(utils.book_new(utils.aoa_to_sheet(rows)), { type: 'buffer', bookType, bookSST: true }) as Uint8Array;
 }
 
 export function cellsOf(bytes: Uint8Array): CellObject[][] {

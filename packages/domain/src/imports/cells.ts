@@ -56,12 +56,20 @@ const ambiguous = (text: string) =>
     `${text} दो तरह पढ़ा जा सकता है। दशमलव के लिए बिंदु लगाएँ, हज़ार के लिए कुछ नहीं`,
   );
 
+/** "1.23450E+03" is 1234.50. One whose digits stop short of the units, such as "1.2E+03", has been rounded. */
+function withoutExponent(text: string): string {
+  const [, lead, digits = '', exponent] = /^(-?\d)\.(\d+)E\+(\d\d?)$/i.exec(text) ?? [];
+  const places = Number(exponent);
+  return lead && digits.length >= places ? `${lead}${digits.slice(0, places)}.${digits.slice(places)}` : text;
+}
+
 function readHundredths(text: string, { decimalComma }: Spelling): number | Unreadable {
   if (/^\d{1,13}$/.test(text)) return Number(text) * 100;
-  let figure = text
+  let figure = withoutExponent(text.normalize('NFKC'))
     .replace(/[०-९]/g, (digit) => String('०१२३४५६७८९'.indexOf(digit)))
     .replace(/^[−–]/, '-')
     .replace(/^\+/, '')
+    .replace(/^([\d.,]+)-$/, '-$1')
     .replace(/(\d)[ '’](?=(\d\d[ '’])*\d{3}(\D|$))/g, '$1');
   if (!/^-?[\d.,]*\d\.?$/.test(figure)) return notANumber(text);
   if (decimalComma && /^-?[1-9]\d{0,2}[.,]\d{3}$/.test(figure)) return ambiguous(text);

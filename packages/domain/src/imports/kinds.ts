@@ -43,7 +43,8 @@ const productName = column(
 const barcode = column(
   phrase('Barcode', 'बारकोड'),
   'code',
-  field.text(40),
+  // Packs print the digits in groups, and so does a cell that is formatted as a number.
+  field.text(40).overwrite((code) => (/^\d+([ ,]\d+)+$/.test(code) ? code.replace(/\D/g, '') : code)),
   'ean, ean code, ean 13, gtin, upc, barcode no',
 );
 const mrp = column(phrase('MRP', 'MRP'), 'money', field.paise, 'maximum retail price, एमआरपी');

@@ -44,7 +44,7 @@ export function layOut(kind: ImportKind, rows: SheetRow[], choices: ImportChoice
   for (const name of Object.keys(fieldsOf(kind))) if (chosen[name] != null) columns[name] = chosen[name];
   const taken = Object.values(columns);
   const naming = Object.entries(fieldsOf(kind)).flatMap(([name, { type }]) =>
-    name !== 'qty' && (type === 'text' || type === 'code') ? (columns[name] ?? []) : [],
+    name === 'sku' || (type === 'text' && name !== 'qty') ? (columns[name] ?? []) : [],
   );
 
   // A product may be named "Total", but then its row names something else too.

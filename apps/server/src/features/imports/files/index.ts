@@ -4,14 +4,14 @@ import type { Sheet } from './sheet';
 
 export type { Sheet } from './sheet';
 
+const ZIP = '504b0304';
+const OLD_EXCEL = 'd0cf11e0';
+
 async function readByContent(kind: ImportKind, bytes: Uint8Array): Promise<Sheet> {
   const signature = Buffer.from(bytes.subarray(0, 4)).toString('hex');
-  const isZip = signature === '504b0304';
-  const isOldExcel = signature === 'd0cf11e0';
-  if (!isZip && !isOldExcel) return (await import('./read-csv')).readCsv(kind, bytes);
-  const { checkUnpackedSize, readWorkbook } = await import('./read-workbook');
-  if (isZip) await checkUnpackedSize(bytes);
-  return readWorkbook(kind, bytes);
+  if (signature === ZIP) return (await import('./read-xlsx')).readXlsx(kind, bytes);
+  if (signature === OLD_EXCEL) return (await import('./read-xls')).readXls(kind, bytes);
+  return (await import('./read-csv')).readCsv(kind, bytes);
 }
 
 /** A file is judged by its content, never by its name. */

@@ -28,14 +28,14 @@ export function readCsv(kind: ImportKind, bytes: Uint8Array): Sheet {
     });
   };
 
-  const delimiter =
-    bestReading(kind, DELIMITERS, (candidate) => {
-      const top = rowCollector(kind);
-      read(candidate, (number, { data }, parser) =>
-        number > 2 * HEADER_SEARCH_ROWS ? parser.abort() : top.add(number, data),
-      );
-      return top.rows;
-    }) ?? ',';
+  const tops = DELIMITERS.map((delimiter) => {
+    const { rows, add } = rowCollector(kind);
+    read(delimiter, (number, { data }, parser) =>
+      rows.length < HEADER_SEARCH_ROWS ? add(number, data) : parser.abort(),
+    );
+    return { delimiter, rows };
+  });
+  const { delimiter = ',' } = bestReading(kind, tops) ?? {};
 
   const { rows, add } = rowCollector(kind);
   read(delimiter, (number, { data, errors }) => {

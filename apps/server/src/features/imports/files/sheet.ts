@@ -32,11 +32,7 @@ export function rowCollector(kind: ImportKind) {
 }
 
 /** Of several ways to read a file, the first with the best headers. */
-export function bestReading<Way>(
-  kind: ImportKind,
-  ways: readonly Way[],
-  rowsOf: (way: Way) => SheetRow[],
-): Way | undefined {
-  const scored = ways.map((way) => ({ way, score: findHeader(kind, rowsOf(way)).score }));
+export function bestReading<Way extends { rows: SheetRow[] }>(kind: ImportKind, ways: readonly Way[]): Way | undefined {
+  const scored = ways.map((way) => ({ way, score: findHeader(kind, way.rows).score }));
   return scored.sort((a, b) => b.score - a.score)[0]?.way;
 }
