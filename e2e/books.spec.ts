@@ -145,7 +145,13 @@ test("a shortage's photo reaches the seller, who contests it, and the admin bill
 });
 
 test('a shop pays by UPI and a rep notes cash, and only what the seller confirms counts', async ({ world, open }) => {
-  await world.distributor.call(billingRoutes.update, { upiId: 'mutha@nobank' });
+  const seller = await open(world.distributor, '/billing-settings', { on: 'desk' });
+  await input(seller, 'UPI ID').fill('mutha@nobank');
+  await input(seller, 'Hold orders after days overdue').fill('7');
+  await button(seller, 'Save').click();
+  await expect
+    .poll(() => world.distributor.call(billingRoutes.get, {}))
+    .toMatchObject({ holdOverdueDays: 7, gstin: null });
   const { invoiceId } = await world.delivered({ soap: 5 });
   const shop = await open(world.retailer, `/invoices/${invoiceId}`);
   await shop.evaluate(() => (window.open = (url) => ((document.body.dataset.opened = String(url)), null)));
@@ -161,7 +167,7 @@ test('a shop pays by UPI and a rep notes cash, and only what the seller confirms
   await input(rep, 'Amount').fill('50');
   await button(rep, 'Note collection').click();
 
-  const seller = await open(world.distributor, '/reported-payments', { on: 'desk' });
+  await seller.goto('/reported-payments');
   await row(seller, '₹50.00').click();
   await button(seller, 'Not received').click();
   await input(seller, 'Reason').fill('No cash was handed in');

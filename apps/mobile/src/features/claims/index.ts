@@ -4,7 +4,7 @@ import { defineFeature } from '../../platform';
 
 declare global {
   interface Screens {
-    Claims: undefined;
+    Claims: { status?: string } | undefined;
     Claim: { id: string };
   }
 }
