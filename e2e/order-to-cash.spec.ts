@@ -10,6 +10,7 @@ test('check 4: a new product and its stock reach the open catalog of a retailer'
   await input(admin, 'GST').fill('5');
   await button(admin, 'Save').click();
   await expect(text(shop, 'Out of stock')).toBeVisible();
+  await expect(row(admin, 'Hair Oil')).toBeVisible();
 
   await admin.goto(`${world.url}/stock?orgId=${world.distributor.orgId}`);
   await button(admin, 'Adjust stock').click();

@@ -83,7 +83,9 @@ test('the admin prices a product and edits a scheme, and a seller gives a shop i
   await expect(row(shop, 'Soap')).toContainText(/₹90.00.*Margin 25%/);
   await expect(row(shop, 'Soap').getByRole('img', { name: 'Soap' }).first()).toBeVisible();
 
-  await admin.goto(`/schemes/${id}`);
+  await expect(row(admin, 'Nirmal')).toBeVisible();
+  await admin.getByRole('link', { name: 'Schemes' }).click();
+  await row(admin, 'Soap deal').click();
   await button(admin, 'Edit').click();
   await button(admin, 'Add a higher slab').click();
   await input(admin, 'Minimum quantity, slab 2').fill('24');

@@ -1,7 +1,7 @@
 import { orgRoutes } from '@dms/domain/accounts';
 import { mdiStoreOutline } from '@mdi/js';
 import { useNavigation } from '@react-navigation/native';
-import { useImperativeHandle, useState, type Ref } from 'react';
+import { useEffect, useImperativeHandle, useState, type Ref } from 'react';
 import { useMe, useParams, useStored } from '../../platform';
 import { Button, EmptyState, Inline, OptionsDialog, RecordPickerDialog, Screen } from '../../ui';
 import { useTerritoryCopy } from '../pricing';
@@ -24,7 +24,9 @@ interface PickerProps {
 
 /** From the copy on the device, since a rep often has no signal. */
 function ShopPicker(props: PickerProps) {
-  const shops = useTerritoryCopy().shops.data ?? [];
+  const { data: shops = [], refetch } = useTerritoryCopy().shops;
+  // A shop may have been approved since the copy was taken.
+  useEffect(() => void refetch(), [refetch]);
   return <OptionsDialog {...props} options={shops.map(({ id, name }) => ({ value: id, label: name }))} />;
 }
 

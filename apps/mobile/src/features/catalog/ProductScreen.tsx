@@ -23,7 +23,7 @@ import {
 import { PhotoField } from '../uploads';
 import { useText } from './strings';
 
-const fields = productFields.required({ tierPrices: true }).extend({ taxRateFrom: field.date.optional() });
+const fields = productFields.extend({ taxRateFrom: field.date.optional() });
 const newProduct = { unit: 'PCS', caseSize: 1, active: true, tierPrices: {} };
 
 function ProductForm({ product }: { product?: PricedProduct }) {
@@ -31,8 +31,11 @@ function ProductForm({ product }: { product?: PricedProduct }) {
   const common = useCommonText();
   const form = useSchemaForm(fields, {
     defaults: product ?? newProduct,
-    send: (details) =>
-      product ? call(productRoutes.update, { id: product.id, ...details }) : call(productRoutes.create, details),
+    // Tier prices that are all blank come as none, which would leave the old ones standing.
+    send: ({ tierPrices = {}, ...details }) =>
+      product
+        ? call(productRoutes.update, { id: product.id, tierPrices, ...details })
+        : call(productRoutes.create, { tierPrices, ...details }),
     success: common('saved'),
     onDone: () => goBack('Products'),
   });

@@ -1,4 +1,5 @@
 import type { Topic } from '@dms/domain/core';
+import { useIsFocused } from '@react-navigation/native';
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { cacheShelf, KEPT_FOR_MS, queryClient, type ReadState } from '../../platform';
 
@@ -47,12 +48,16 @@ export function syncedCopy<Value>({ name, topics, sync }: Source<Value>) {
   return { stored, live };
 }
 
-/** Shows what the device holds at once. With `follow`, it also keeps it up to date. */
+/** Shows what the device holds at once. With `follow`, it also keeps it up to date while its screen is in view. */
 export function useCopy<Value>(
   { stored, live }: ReturnType<typeof syncedCopy<Value>>,
   { enabled = true, follow = true } = {},
 ): ReadState<Value> {
+  const isInView = useIsFocused();
   const kept = useQuery({ ...stored, enabled }).data;
-  const { data, error, fetchStatus, dataUpdatedAt, refetch } = useQuery({ ...live, enabled: enabled && follow });
+  const { data, error, fetchStatus, dataUpdatedAt, refetch } = useQuery({
+    ...live,
+    enabled: enabled && follow && isInView,
+  });
   return { data: data ?? kept?.value, dataUpdatedAt: dataUpdatedAt || (kept?.at ?? 0), error, fetchStatus, refetch };
 }
