@@ -1,5 +1,9 @@
 import { readFile } from 'node:fs/promises';
+import { orgRoutes } from '@dms/domain/accounts';
+import { productRoutes } from '@dms/domain/catalog';
+import { orderingRoutes } from '@dms/domain/orders';
 import type { Page } from '@playwright/test';
+import { Network } from '../apps/server/test/support/network';
 import { button, choose, expect, expectAccessible, input, row, test, text } from './support';
 
 async function giveFile(page: Page, content: string) {
@@ -63,4 +67,26 @@ test("a shop's order sheet fills its cart", async ({ world, open }) => {
   await giveFile(page, 'Item,Qty\nSoap,4\nTea,2');
   await button(page, 'Put in the cart').click();
   await expect(text(page, '₹600.00')).toBeVisible();
+});
+
+test('the checklist leads an empty company to its first order', async ({ server, open }) => {
+  const admin = await new Network(server.url).signIn('admin');
+  const page = await open(admin, '/');
+  for (const [step, sheet] of [
+    ['Bring in your products', 'sku,name,unit,price,tax rate\nA1,Atta,KG,40,5'],
+    ['Bring in your partners', 'name,type,state,credit limit,kyc\nDeccan Stockists,Super stockist,Goa,10000,yes'],
+    ['Enter opening stock', 'sku,qty\nA1,50'],
+  ] as const) {
+    await row(page, step).click();
+    await giveFile(page, sheet);
+    await apply(page);
+    await page.goBack();
+    await expect(row(page, step)).toContainText('Done');
+  }
+  await page.screenshot({ path: '/tmp/goods/shots/p-home.png' });
+
+  const [buyer] = await admin.all(orgRoutes.list, {});
+  const lines = (await admin.all(productRoutes.list, {})).map(({ id }) => ({ productId: id, qty: 1 }));
+  await admin.call(orderingRoutes.place, { buyerOrgId: buyer?.id, lines });
+  await expect(text(page, 'Get to your first order')).toBeHidden();
 });

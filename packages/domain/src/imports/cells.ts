@@ -58,7 +58,7 @@ const ambiguous = (text: string) =>
 
 /** "1.23450E+03" is 1234.50. One whose digits stop short of the units, such as "1.2E+03", has been rounded. */
 function withoutExponent(text: string): string {
-  const [, lead, digits = '', exponent] = /^(-?\d)\.(\d+)E\+(\d\d?)$/i.exec(text) ?? [];
+  const [, lead, digits = '', exponent] = /^(-?\d)(?:\.(\d+))?E\+(\d\d?)$/i.exec(text) ?? [];
   const places = Number(exponent);
   return lead && digits.length >= places ? `${lead}${digits.slice(0, places)}.${digits.slice(places)}` : text;
 }

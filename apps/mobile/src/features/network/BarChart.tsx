@@ -24,6 +24,8 @@ interface Props<Item> {
 
 const BAR_HEIGHT = 10;
 
+const maxOf = (bars: BarRow['bars']) => Math.max(1, ...bars.map(({ value }) => value));
+
 function Bar({ value, max, tone, label }: BarRow['bars'][number] & { max: number }) {
   const colors = useColors();
   return (
@@ -48,11 +50,11 @@ function Bar({ value, max, tone, label }: BarRow['bars'][number] & { max: number
   );
 }
 
-/** The head of a list as bars on one scale. Each opens its records. */
+/** The head of a list as bars, each opening its records. Single bars share a scale; a pair is compared with itself. */
 export function BarChart<Item>({ title, hint, whenEmpty, query, rowOf, onSeeAll }: Props<Item>) {
   const t = useText();
   const rows = query.data?.items.map(rowOf) ?? [];
-  const max = Math.max(1, ...rows.flatMap(({ bars }) => bars.map(({ value }) => value)));
+  const max = maxOf(rows.flatMap(({ bars }) => bars));
   return (
     <Section
       flush
@@ -71,13 +73,13 @@ export function BarChart<Item>({ title, hint, whenEmpty, query, rowOf, onSeeAll 
           key={id}
           onPress={onPress}
           title={
-            <Stack gap="xs">
+            <Stack gap="xs" style={styles.bars}>
               <Inline spread gap="sm" align="flex-start">
                 <Text style={styles.track}>{label}</Text>
                 <Text variant="strong">{figure}</Text>
               </Inline>
               {bars.map((bar, index) => (
-                <Bar key={index} {...bar} max={max} />
+                <Bar key={index} {...bar} max={bars.length > 1 ? maxOf(bars) : max} />
               ))}
             </Stack>
           }
@@ -89,6 +91,7 @@ export function BarChart<Item>({ title, hint, whenEmpty, query, rowOf, onSeeAll 
 }
 
 const styles = StyleSheet.create({
+  bars: { paddingVertical: space.xs },
   track: { flex: 1 },
   barLabel: { width: '48%', maxWidth: 190 },
   hint: { paddingHorizontal: space.lg, paddingVertical: space.md },

@@ -1,9 +1,12 @@
 import { networkRoutes, type NetworkPartner } from '@dms/domain/network';
+import { StyleSheet } from 'react-native';
 import { navigate, useCommonText, useFormat, useMe, useParams, useRead } from '../../platform';
-import { Board, Columns, Fact, Loaded, Row, Screen, Section, Stack } from '../../ui';
+import { Board, Columns, Inline, Loaded, Row, Screen, Section, Stack, Text } from '../../ui';
 import { CoverChart, FlowChart, LapsedChart, PartnersChart, RunningOutChart } from './charts';
 import { useMeasures } from './measures';
 import { useText } from './strings';
+
+const headlineMeasures = ['sales', 'cover', 'fillRate', 'deliveryTime', 'overdueFromBuyers', 'overdue'] as const;
 
 function Headline({ head }: { head: NetworkPartner & { from: string } }) {
   const t = useText();
@@ -15,20 +18,16 @@ function Headline({ head }: { head: NetworkPartner & { from: string } }) {
       value={measures.stock}
       note={t('since', { date: f.date(head.from) })}
     >
-      <Columns min={280}>
-        {(
-          [
-            ['sales', 'cover', 'fillRate'],
-            ['deliveryTime', 'overdueFromBuyers', 'overdue'],
-          ] as const
-        ).map((names) => (
-          <Stack key={names[0]} gap="sm">
-            {names.map((name) => (
-              <Fact key={name} label={t(name)} value={measures[name]} />
-            ))}
-          </Stack>
-        ))}
-      </Columns>
+      <Inline wrap gap="lg" align="flex-start">
+        {headlineMeasures
+          .filter((name) => measures[name])
+          .map((name) => (
+            <Stack key={name} gap="none" style={styles.measure}>
+              <Text variant="small">{t(name)}</Text>
+              <Text variant="heading">{measures[name]}</Text>
+            </Stack>
+          ))}
+      </Inline>
     </Board>
   );
 }
@@ -62,16 +61,14 @@ export default function NetworkScreen() {
         <Screen query={query} width="full" title={id === me.orgId ? undefined : common(head.type)}>
           <Headline head={head} />
           {seesInside && (
-            <>
-              <Columns min={420}>
+            <Columns min={420}>
+              <Stack gap="lg">
                 <PartnersChart head={head} />
-                {head.type === 'distributor' ? <CoverChart head={head} /> : <FlowChart head={head} />}
-              </Columns>
-              <Columns min={420}>
                 {head.type !== 'distributor' && <RunningOutChart head={head} />}
                 <LapsedChart head={head} />
-              </Columns>
-            </>
+              </Stack>
+              {head.type === 'distributor' ? <CoverChart head={head} /> : <FlowChart head={head} />}
+            </Columns>
           )}
           <Records head={head} seesInside={seesInside} />
         </Screen>
@@ -79,3 +76,5 @@ export default function NetworkScreen() {
     </Loaded>
   );
 }
+
+const styles = StyleSheet.create({ measure: { minWidth: 120 } });

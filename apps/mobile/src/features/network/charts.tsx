@@ -1,7 +1,7 @@
 import { LAPSED_DAYS, networkRoutes, RUNNING_OUT_DAYS, type NetworkPartner } from '@dms/domain/network';
 import { useFormat, useRead } from '../../platform';
 import { BarChart } from './BarChart';
-import { AMPLE_DAYS, toneOfCover, useLinks, useMeasures } from './measures';
+import { toneOfCover, useLinks, useMeasures } from './measures';
 import { useText } from './strings';
 
 interface Props {
@@ -32,7 +32,7 @@ export function PartnersChart({ head }: Props) {
           bars: [
             partner.buying
               ? { value: partner.buying.purchases, tone: 'good' }
-              : { value: Math.min(days, AMPLE_DAYS), tone: toneOfCover(days) },
+              : { value: days, tone: toneOfCover(days) },
           ],
           detail: (['stock', 'fillRate', 'deliveryTime', 'lastOrder', 'overdue'] as const)
             .flatMap((name) => (measures[name] ? `${t(name)} ${measures[name]}` : []))
@@ -60,7 +60,7 @@ export function FlowChart({ head }: Props) {
         return {
           id,
           label: name,
-          figure: t(piledUpValue < 0 ? 'drawnDown' : 'piledUpBy', { amount: f.shortRupees(Math.abs(piledUpValue)) }),
+          figure: f.shortRupees(piledUpValue),
           bars: [
             {
               value: retailer + piledUp,
@@ -112,7 +112,7 @@ export function CoverChart({ head }: Props) {
         id,
         label: name,
         figure: t('days', { count }),
-        bars: [{ value: Math.min(count, AMPLE_DAYS), tone: toneOfCover(count) }],
+        bars: [{ value: count, tone: toneOfCover(count) }],
         onPress: () => open.product({ id }),
       })}
     />

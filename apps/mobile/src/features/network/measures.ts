@@ -4,7 +4,7 @@ import type { Tone } from '../../ui';
 import { useText } from './strings';
 
 /** Stock that lasts longer than this is piling up. */
-export const AMPLE_DAYS = 90;
+const AMPLE_DAYS = 90;
 
 export const toneOfCover = (days: number): Tone =>
   days < RUNNING_OUT_DAYS ? 'bad' : days > AMPLE_DAYS ? 'warn' : 'good';
@@ -21,7 +21,13 @@ export function useMeasures() {
       cover: !selling ? '' : selling.daysOfCover === null ? t('noSales') : t('days', { count: selling.daysOfCover }),
       fillRate: selling?.fillRateBps == null ? '' : f.percent(Math.round(selling.fillRateBps / 100) * 100),
       deliveryTime:
-        hours === null ? '' : hours < 48 ? t('hours', { count: hours }) : t('days', { count: Math.round(hours / 24) }),
+        hours === null
+          ? ''
+          : hours === 0
+            ? t('underAnHour')
+            : hours < 48
+              ? t('hours', { count: hours })
+              : t('days', { count: Math.round(hours / 24) }),
       overdueFromBuyers: selling?.overdueFromBuyers ? f.shortRupees(selling.overdueFromBuyers) : '',
       purchases: buying ? f.shortRupees(buying.purchases) : '',
       lastOrder: !buying ? '' : buying.lastOrderAt ? f.date(buying.lastOrderAt) : t('never'),
