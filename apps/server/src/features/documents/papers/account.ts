@@ -81,7 +81,7 @@ async function namedAsOf({ db, today }: Reader, parties: Parties, lastDay: strin
 export async function statement(reader: Reader, input: Input<typeof documentRoutes.statement>) {
   const { db, today } = reader;
   const { sellerOrgId, buyerOrgId, from = '', to = today } = input;
-  const { ageing, outstanding } = await getAccount(reader, { sellerOrgId, buyerOrgId });
+  const { ageing, outstanding, onAccount } = await getAccount(reader, { sellerOrgId, buyerOrgId });
   const parties = await findParties(db, input);
   const { seller, buyer } = await namedAsOf(reader, parties, to);
   const account = db
@@ -146,6 +146,7 @@ export async function statement(reader: Reader, input: Input<typeof documentRout
           { title: 'By age of bill', fills: true, cell: () => 'Unpaid bills' },
           ...ageBands.map(({ key, name }) => ({ title: name.en, cell: () => formatAmount(ageing[key]) })),
           { title: 'Of which overdue', cell: ({ overdue }) => formatAmount(overdue) },
+          { title: 'Less on account', cell: () => part.amountUnlessZero(onAccount) },
         ],
       );
     }

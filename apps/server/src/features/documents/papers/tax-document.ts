@@ -19,6 +19,8 @@ const titles = {
   bounce: 'Refund owed back',
 };
 
+/** The height of a short tax summary with the foot below it, so that the signature does not get a page to itself. */
+const SUMMARY_AND_SIGNATURE = 140;
 const MOST_BATCHES_ON_OWN_LINES = 4;
 const UNION_TERRITORIES = ['04', '26', '31', '35', '38', '97'];
 
@@ -154,7 +156,10 @@ export function taxDocumentPaper(document: FullDocument, seller: OrgRow, copyNam
     sheet.skip(part.GAP);
     drawTotals(sheet, document);
     sheet.skip(part.GAP);
-    if (!isExempt(document)) drawTaxSummary(sheet, document);
+    if (!isExempt(document)) {
+      sheet.makeRoom(SUMMARY_AND_SIGNATURE);
+      drawTaxSummary(sheet, document);
+    }
     sheet.skip(part.GAP);
     sheet.band(
       ...(bill ? part.howToPay(sheet, seller, bill.balance, number) : []),
