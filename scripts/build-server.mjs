@@ -1,26 +1,11 @@
-import { readFileSync, rmSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
+import { rmSync } from 'node:fs';
 import { build } from 'esbuild';
+import { serverBundle } from './server-bundle.mjs';
 
-const root = fileURLToPath(new URL('..', import.meta.url));
-const { dependencies } = JSON.parse(readFileSync(`${root}/package.json`, 'utf8'));
+rmSync(`${serverBundle.absWorkingDir}/dist`, { recursive: true, force: true });
 
-rmSync(`${root}/dist`, { recursive: true, force: true });
-
-// One bundle starts several times faster than a tree of modules. Only packages with native code or data files stay
-// outside it; they are the installed command's dependencies.
 await build({
-  absWorkingDir: root,
+  ...serverBundle,
   entryPoints: ['main', 'server-process', 'worker'].map((name) => `apps/server/src/${name}.ts`),
   outdir: 'dist',
-  bundle: true,
-  splitting: true,
-  platform: 'node',
-  target: 'node20',
-  format: 'esm',
-  external: [...Object.keys(dependencies), 'pg-native'],
-  banner: {
-    js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
-  },
-  logLevel: 'warning',
 });

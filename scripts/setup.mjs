@@ -35,9 +35,7 @@ whenChanged('node_modules/.installed', ['package-lock.json'], () => {
 
 const shared = ['package-lock.json', 'packages/domain/src'];
 
-whenChanged('dist/.built', [...shared, 'apps/server/src', 'scripts/build-server.mjs'], () =>
-  run('node scripts/build-server.mjs'),
-);
+whenChanged('dist/.built', [...shared, 'apps/server/src', 'scripts'], () => run('node scripts/build-server.mjs'));
 
 if (process.argv.includes('web')) {
   const app = readdirSync('apps/mobile').filter(

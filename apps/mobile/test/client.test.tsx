@@ -1,4 +1,4 @@
-import { sessionRoutes } from '@dms/domain/accounts';
+import { sessionRoutes, userRoutes } from '@dms/domain/accounts';
 import { orderingRoutes, orderRoutes } from '@dms/domain/orders';
 import { afterEach, expect, it, jest } from '@jest/globals';
 import { call, createUserStore, signOut, startSession, useSession } from '../src/platform';
@@ -41,7 +41,7 @@ it('sends no command while offline', async () => {
   expect(await world.retailer.all(orderRoutes.list, {})).toEqual([]);
 });
 
-it('keeps drafts through an expired session, but not for another user or after signing out', async () => {
+it('keeps drafts through an expired session, but not for another user, after signing out or once revoked', async () => {
   const world = await openWorld();
   const drafts = createUserStore('test', () => ({ soap: 0 }));
   async function expireWithDraft() {
@@ -61,5 +61,10 @@ it('keeps drafts through an expired session, but not for another user or after s
 
   await expireWithDraft();
   await signInAs(world.distributor);
+  expect(drafts.getState()).toEqual({ soap: 0 });
+
+  drafts.setState({ soap: 5 });
+  await world.admin.call(userRoutes.update, { id: world.distributor.userId, active: false });
+  await expect(call(sessionRoutes.me, {})).rejects.toMatchObject({ status: 401 });
   expect(drafts.getState()).toEqual({ soap: 0 });
 });

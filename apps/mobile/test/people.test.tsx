@@ -68,4 +68,19 @@ it('says in the inbox that notifications are denied', async () => {
   phone.notificationPermission = 'denied';
   await launch(world.retailer, 'Inbox');
   await see('Notifications are turned off');
+  phone.notificationPermission = 'granted';
+});
+
+it('check 9: falling to the reorder level raises one low-stock notification', async () => {
+  const world = await openWorld();
+  const { id: productId } = await world.addProduct('oil', { stock: 4 });
+  await launch(world.distributor, 'StockItem', { productId });
+  await press('Reorder level');
+  await type('Reorder level', '3');
+  await press('Save');
+  await waitFor(async () => expect(await world.distributor.stockOf('oil')).toMatchObject({ reorderLevel: 3 }));
+  await world.dispatched({ oil: 1 });
+  await see('Low');
+  const alerts = () => phone.notifications.filter(({ body }) => body.includes('stock')).map(({ body }) => body);
+  await waitFor(() => expect(alerts()).toEqual(['Low stock: Oil, 3 left']));
 });

@@ -6,7 +6,7 @@ import { startRealServer, type RealServer } from '../../../../e2e/support/server
 import type { Actor } from '../../../server/test/support/actor';
 import { Network } from '../../../server/test/support/network';
 import { App } from '../../src/app/App';
-import { navigate, setServerAddress, startSession, type Destination } from '../../src/platform';
+import { navigate, queryClient, setServerAddress, startSession, type Destination } from '../../src/platform';
 import { endSession } from '../../src/platform/api/session';
 import { navigationRef } from '../../src/platform/navigation/navigate';
 import { phone } from './phone';
@@ -35,7 +35,20 @@ export async function launch(actor: Actor | null, ...destination: Destination | 
   closeApp();
   if (actor) startSession({ token: actor.token!, user: await actor.call(sessionRoutes.me, {}) });
   render(<App />);
-  if (!actor) return;
+  if (actor) await open(destination);
+}
+
+/** Closes the app and opens it without a signal. Only what it wrote to the phone is left. */
+export async function restartOffline(...destination: Destination) {
+  cleanup();
+  queryClient.clear();
+  await server?.stop();
+  render(<App />);
+  setConnected(false);
+  await open(destination);
+}
+
+async function open(destination: Destination | []) {
   await waitFor(() => {
     if (!navigationRef.isReady()) throw new Error('The app has not opened');
   });

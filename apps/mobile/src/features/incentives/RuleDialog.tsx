@@ -1,8 +1,13 @@
 import { productRoutes } from '@dms/domain/catalog';
 import { partnerTypes } from '@dms/domain/core';
-import { incentiveRuleRoutes, MAX_INCENTIVE_SLABS, rewardKinds } from '@dms/domain/incentives';
+import {
+  incentiveRuleRoutes,
+  MAX_INCENTIVE_SLABS,
+  rewardKinds,
+  type IncentiveRuleDetail,
+} from '@dms/domain/incentives';
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { useCommonText } from '../../platform';
+import { call, useCommonText } from '../../platform';
 import {
   Button,
   ChoiceField,
@@ -14,22 +19,39 @@ import {
   RecordField,
   Section,
   TextField,
-  useCommandForm,
+  useSchemaForm,
 } from '../../ui';
 import { useText } from './strings';
 
-export function RuleDialog({ onClose }: { onClose(): void }) {
+const optionOf = ({ id, name, sku }: IncentiveRuleDetail['products'][number]) => ({
+  value: id,
+  label: name,
+  detail: sku,
+});
+
+export function RuleDialog({ rule, onClose }: { rule?: IncentiveRuleDetail; onClose(): void }) {
   const t = useText();
   const common = useCommonText();
-  const form = useCommandForm(incentiveRuleRoutes.create, {
-    defaults: { orgTypes: ['retailer'], slabs: [{ kind: 'percent' }] },
+  const form = useSchemaForm(incentiveRuleRoutes.create.input, {
+    defaults: rule
+      ? { name: rule.name, orgTypes: rule.orgTypes, slabs: rule.slabs, productIds: rule.products.map(({ id }) => id) }
+      : { orgTypes: ['retailer'], slabs: [{ kind: 'percent' }] },
+    send: (terms) =>
+      rule
+        ? call(incentiveRuleRoutes.replace, {
+            ...terms,
+            id: rule.id,
+            firstPeriod: rule.firstPeriod > rule.openPeriod ? rule.firstPeriod : rule.openPeriod,
+            lastPeriod: rule.lastPeriod,
+          })
+        : call(incentiveRuleRoutes.create, terms),
     success: common('saved'),
     onDone: onClose,
   });
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'slabs' });
   const slabs = useWatch({ control: form.control, name: 'slabs' });
   return (
-    <FormDialog form={form} title={t('addRule')} label={common('save')} onClose={onClose}>
+    <FormDialog form={form} title={rule?.name ?? t('addRule')} label={common('save')} onClose={onClose}>
       <TextField form={form} name="name" label={common('name')} />
       <MultiSelectField
         form={form}
@@ -44,7 +66,8 @@ export function RuleDialog({ onClose }: { onClose(): void }) {
         optional
         multiple
         route={productRoutes.list}
-        optionOf={({ id, name, sku }) => ({ value: id, label: name, detail: sku })}
+        optionOf={optionOf}
+        known={rule?.products.map(optionOf)}
       />
       {fields.map(({ id }, index) => {
         const RewardField = slabs[index]?.kind === 'fixed' ? MoneyField : PercentField;

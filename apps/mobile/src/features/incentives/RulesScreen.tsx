@@ -1,10 +1,15 @@
 import { incentiveRuleRoutes, type IncentiveRule } from '@dms/domain/incentives';
 import { useState } from 'react';
-import { useCommand, useCommonText, useFormat, useMe } from '../../platform';
-import { Button, confirm, RecordList } from '../../ui';
+import { useCommand, useCommonText, useFormat, useMe, useRead } from '../../platform';
+import { Button, confirm, Inline, RecordList } from '../../ui';
 import { rewardOf } from './parts';
 import { RuleDialog } from './RuleDialog';
 import { useText } from './strings';
+
+function EditDialog({ id, onClose }: { id: string; onClose(): void }) {
+  const { data: rule, isFetchedAfterMount } = useRead(incentiveRuleRoutes.get, { id }, { staleTime: 0 });
+  return rule && isFetchedAfterMount && <RuleDialog rule={rule} onClose={onClose} />;
+}
 
 export default function RulesScreen() {
   const t = useText();
@@ -12,6 +17,7 @@ export default function RulesScreen() {
   const f = useFormat();
   const { staff } = useMe();
   const [adding, setAdding] = useState(false);
+  const [editing, setEditing] = useState<string>();
   const withdraw = useCommand(incentiveRuleRoutes.withdraw);
   const ask = async ({ id, name }: IncentiveRule) =>
     (await confirm({ title: name, message: t('withdrawHint'), action: t('withdraw'), danger: true })) &&
@@ -37,11 +43,15 @@ export default function RulesScreen() {
           },
           {
             title: '',
-            phone: 'status',
+            phone: 'below',
+            width: 220,
             cell: (rule) =>
               !staff &&
               rule.state !== 'ended' && (
-                <Button kind="text" danger label={t('withdraw')} needsNetwork onPress={() => ask(rule)} />
+                <Inline wrap>
+                  <Button kind="text" label={common('edit')} needsNetwork onPress={() => setEditing(rule.id)} />
+                  <Button kind="text" danger label={t('withdraw')} needsNetwork onPress={() => ask(rule)} />
+                </Inline>
               ),
           },
         ]}
@@ -49,6 +59,7 @@ export default function RulesScreen() {
         empty={{ title: t('noRules'), message: t('noRulesHint') }}
       />
       {adding && <RuleDialog onClose={() => setAdding(false)} />}
+      {editing && <EditDialog id={editing} onClose={() => setEditing(undefined)} />}
     </>
   );
 }

@@ -20,6 +20,8 @@ export function backgroundThreads(script: URL, workerData: unknown) {
     minThreads: 0,
     maxThreads: 2,
     idleTimeout: IDLE_MS,
+    // With a bound, V8 collects sooner: a large import peaks at two thirds of the memory.
+    resourceLimits: { maxOldGenerationSizeMb: 1024 },
     atomics: 'disabled',
   });
   const run: Services['inBackground'] = async ({ name }, input) => {

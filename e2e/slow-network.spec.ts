@@ -1,0 +1,18 @@
+import { button, expect, row, test, text } from './support';
+
+test("a read that takes over 15 s says Couldn't load, and can be tried again", async ({ world, open }) => {
+  await world.dispatched({ soap: 1 });
+  const page = await open(world.retailer, '/');
+  await expect(text(page, 'You owe')).toBeVisible();
+  await page.clock.install();
+  const asked = page.waitForRequest(/\/api\/v1\/invoices/);
+  await page.route(/\/api\/v1\/invoices/, () => undefined);
+  await page.getByRole('link', { name: 'Invoices' }).click();
+  await asked;
+  await page.clock.fastForward(15_000);
+  await expect(text(page, "Couldn't load")).toBeVisible();
+
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await expect(row(page, 'INV/')).toBeVisible();
+});
