@@ -27,11 +27,9 @@ async function downloadBy(page: Page, label: string) {
 test('the admin corrects a preview, and applies it', async ({ world, open }) => {
   const page = await open(world.admin, '/import', { on: 'desk' });
   expect((await downloadBy(page, 'Template')).suggestedFilename()).toBe('products-template.xlsx');
-  await page.screenshot({ path: '/tmp/goods/shots/d-import.png' });
   await giveFile(page, 'Item Code,Item Name,UOM,Rate,GST %\nA1,Atta,KG,"13,75",5');
   await expect(row(page, 'Row 2 · Rate')).toContainText('13,75 can be read in two ways');
   await expect(button(page, 'Apply')).toBeDisabled();
-  await page.screenshot({ path: '/tmp/goods/shots/d-refused.png' });
 
   await button(page, 'Another file').click();
   await giveFile(page, 'Category,name,cost\nVegetables,Onion,2100\nVegetables,आलू,2950');
@@ -43,7 +41,6 @@ test('the admin corrects a preview, and applies it', async ({ world, open }) => 
   await input(page, 'Tax rate for all rows').fill('0');
   await expect(row(page, 'आलू')).toContainText('₹29.50');
   await expectAccessible(page);
-  await page.screenshot({ path: '/tmp/goods/shots/d-preview.png' });
   await apply(page);
   await button(page, 'Open the list').click();
   await expect(row(page, 'Onion')).toContainText('21.00');
@@ -52,12 +49,9 @@ test('the admin corrects a preview, and applies it', async ({ world, open }) => 
 test('partners come in, and their passwords come back as a sheet', async ({ world, open }) => {
   const page = await open(world.admin, '/import?kind=partners');
   await expect(button(page, 'Choose a file')).toBeVisible();
-  await page.screenshot({ path: '/tmp/goods/shots/p-import.png' });
   await giveFile(page, 'Party Name,Type,Seller,State,User ID\nOm Stores,Retailer,Mutha Distributors,Maharashtra,om');
   await expect(text(page, '1 row is ready')).toBeVisible();
-  await page.screenshot({ path: '/tmp/goods/shots/p-preview.png' });
   await apply(page);
-  await page.screenshot({ path: '/tmp/goods/shots/p-done.png' });
   const sheet = await downloadBy(page, 'Save the passwords');
   expect(await readFile(await sheet.path(), 'utf8')).toMatch(/Om Stores,om,\w{12}/);
 });
@@ -83,7 +77,6 @@ test('the checklist leads an empty company to its first order', async ({ server,
     await page.goBack();
     await expect(row(page, step)).toContainText('Done');
   }
-  await page.screenshot({ path: '/tmp/goods/shots/p-home.png' });
 
   const [buyer] = await admin.all(orgRoutes.list, {});
   const lines = (await admin.all(productRoutes.list, {})).map(({ id }) => ({ productId: id, qty: 1 }));

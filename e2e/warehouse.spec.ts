@@ -15,7 +15,6 @@ test('one batch, from production to recall', async ({ world, open }) => {
   await input(admin, 'Batch number').fill('g7');
   await input(admin, 'Expiry').fill(addDays(world.today(), 300));
   await input(admin, "Batch's MRP").fill('120');
-  await admin.screenshot({ path: '/tmp/goods/shots/d-adjust.png' });
   await button(admin, 'Save').click();
   await expect(row(admin, 'Ghee')).toContainText('8 cs + 4');
 
@@ -30,7 +29,6 @@ test('one batch, from production to recall', async ({ world, open }) => {
   await admin.getByRole('dialog').getByText('G7').click();
   await expect(row(admin, 'Ganesh Kirana')).toContainText('1 cs');
   await expectAccessible(admin);
-  await admin.screenshot({ path: '/tmp/goods/shots/d-trace.png' });
   await button(admin, 'Recall this batch').click();
   await input(admin, 'Reason').fill('Faulty seals');
   await button(admin, 'Recall').click();
@@ -39,7 +37,6 @@ test('one batch, from production to recall', async ({ world, open }) => {
 
   await row(shop, 'Ghee').click();
   await expect(text(shop, 'Faulty seals')).toBeVisible();
-  await shop.screenshot({ path: '/tmp/goods/shots/p-recall.png' });
   await button(shop, 'Return to the seller').click();
   await row(shop, 'Mutha Distributors').click();
   await button(shop, 'Ask to return').click();
@@ -55,7 +52,6 @@ test('one batch, from production to recall', async ({ world, open }) => {
     .getByRole('button', { name: /credit/i })
     .click();
   await expect(row(admin, 'Mutha Distributors')).toContainText(/3 cs$/);
-  await admin.screenshot({ path: '/tmp/goods/shots/d-recall.png' });
 
   for (const [taker, { invoiceId }, qty] of [
     [superStockist, toDistributor, 36],
@@ -75,16 +71,13 @@ test('a distributor sees what is near its expiry, and writes off what is spoilt'
   await stockBatch(world, world.distributor, 'ghee', { batchNo: 'OLD', qty: 5, expiry: addDays(world.today(), -3) });
   const page = await open(world.distributor, '/batches');
   await expect(row(page, 'SOON')).toContainText('days left');
-  await page.screenshot({ path: '/tmp/goods/shots/p-expiry.png' });
   await text(page, 'Unsaleable').click();
   await row(page, 'OLD').click();
-  await page.screenshot({ path: '/tmp/goods/shots/p-actions.png', animations: 'disabled' });
   await row(page, 'Write off').click();
   await button(page, 'Write off').click();
   await expect(text(page, 'No unsaleable stock')).toBeVisible();
   await page.goto(`/stock/${world.productIds.ghee}`);
   await expect(row(page, 'Written off')).toContainText('-5');
-  await page.screenshot({ path: '/tmp/goods/shots/p-item.png' });
 });
 
 test('a count of goods that have moved is tried twice, refused, and counted again', async ({ world, open }) => {
@@ -93,13 +86,11 @@ test('a count of goods that have moved is tried twice, refused, and counted agai
   await input(page, 'Count of Tea').fill('1002');
   await expect(row(page, 'Soap')).toContainText('-10');
   await expectAccessible(page);
-  await page.screenshot({ path: '/tmp/goods/shots/p-count.png' });
   await world.dispatched({ soap: 100 });
 
   let tries = 0;
   page.on('request', (request) => request.url().endsWith('/stock/counts') && tries++);
   await button(page, 'See differences').click();
-  await page.screenshot({ path: '/tmp/goods/shots/p-diff.png', animations: 'disabled' });
   await button(page, 'Post count').click();
   await expect(page.getByTestId('toast').first()).toContainText('Stock changed, review quantities');
   expect(tries).toBe(2);

@@ -1,11 +1,15 @@
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { productRoutes } from '@dms/domain/catalog';
 import { importLimits, importRoutes } from '@dms/domain/imports';
 import { invoiceRoutes } from '@dms/domain/receivables';
 import { stockRoutes } from '@dms/domain/stock';
 import { zipSync } from 'fflate';
 import iconv from 'iconv-lite';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { importFile } from '../src/cli/import';
 import { signIn } from '../src/client';
+import { readSettings } from '../src/platform/settings';
 import { cellsOf, fileAt, imported, previewOf, send, workbookOf } from './support/sheets';
 import { openWorld, rupees, type World } from './support/world';
 
@@ -286,4 +290,23 @@ it('ticks off the steps to the first order', async () => {
   expect((await admin.call(importRoutes.firstRun, {})).done).toEqual(['products', 'partners', 'logins', 'stock']);
   await retailer.place({ soap: 1 });
   expect((await admin.call(importRoutes.firstRun, {})).done).toContain('order');
+});
+
+it('imports from the command line beside a running server, or changes nothing', async () => {
+  const world = await openWorld();
+  const settings = readSettings(world.variables);
+  const path = join(settings.dataDir, 'items.csv');
+  const errors = vi.spyOn(console, 'error').mockReturnValue();
+  vi.spyOn(console, 'log').mockReturnValue();
+  onTestFinished(() => void vi.restoreAllMocks());
+
+  await writeFile(path, 'sku,name,cost\nA1,Atta,40\nB2,Besan,"13,75"');
+  const options = { column: ['price=cost'], value: ['unit=KG', 'taxRate=5'] };
+  await expect(importFile(settings, 'products', path, options)).rejects.toMatchObject({ code: 'rowsRefused' });
+  expect(errors).toHaveBeenCalledWith(expect.stringContaining('Row 3, cost: 13,75'));
+  expect(await productOf(world, 'A1')).toBeUndefined();
+
+  await writeFile(path, 'sku,name,cost\nA1,Atta,40');
+  await importFile(settings, 'products', path, options);
+  expect(await productOf(world, 'A1')).toMatchObject({ unit: 'KG', basePrice: rupees(40), taxRateBps: 500 });
 });

@@ -7,7 +7,7 @@ import { anyOf } from '../../platform/database';
 import { allowOnly } from '../access';
 import { listOrgs } from '../accounts';
 import { listProducts } from '../catalog';
-import { groupBy } from './kinds/group-by';
+import { groupBy } from '../receivables';
 import type { FieldOf } from './review';
 
 const cellKinds = {

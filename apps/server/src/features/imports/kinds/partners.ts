@@ -4,10 +4,9 @@ import { importNotes, importRefusals, nameKeyOf, rowProblems, Unreadable } from 
 import type { Db } from '../../../platform/database';
 import { newId } from '../../../platform/ids';
 import type { OrgRow } from '../../access';
-import { setCreditTerms } from '../../receivables';
+import { groupBy, setCreditTerms } from '../../receivables';
 import type { Entry, Planner } from '../review';
 import { Directory, tierNamed } from './directory';
-import { groupBy } from './group-by';
 import { Logins } from './logins';
 import { detailsOver } from './partner-details';
 

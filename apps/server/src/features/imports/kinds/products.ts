@@ -4,7 +4,7 @@ import { taxRateOn } from '@dms/domain/pricing';
 import { newId } from '../../../platform/ids';
 import { currentRange, type ProductRow } from '../../catalog';
 import type { Entry, Planner, Review } from '../review';
-import { groupBy } from './group-by';
+import { groupBy } from '../../receivables';
 import { highestRateOf, reviseRange, skuKeyIn } from './range';
 
 const editable = [

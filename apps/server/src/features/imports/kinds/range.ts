@@ -4,7 +4,7 @@ import { taxRateOn } from '@dms/domain/pricing';
 import type { Command } from '../../../platform/commands';
 import { nextRevision, type ProductRow, type Range } from '../../catalog';
 import type { Entry, Review } from '../review';
-import { groupBy } from './group-by';
+import { groupBy } from '../../receivables';
 
 export const skuKeyIn = (sku: string): string => skuKeyOf(tidy(sku));
 

@@ -10,7 +10,7 @@ import { currentRange, type ProductRow } from '../../catalog';
 import { batchKey, disagreement, findBatches, recordBatches, Shelf, type BatchRef } from '../../stock';
 import type { Entry, Planner, Review } from '../review';
 import { Directory } from './directory';
-import { groupBy } from './group-by';
+import { groupBy } from '../../receivables';
 import { piecesIn } from './pieces';
 import { productFinder } from './range';
 
