@@ -12,12 +12,14 @@ describe('the catalog', () => {
     const world = await openWorld();
     await world.addProduct('oil', { name: 'Amla Hair Oil', brand: 'Kesh', category: 'Hair', barcode: '8901030' });
     await world.addProduct('shampoo', { brand: 'Kesh', category: 'Bath', stock: 5 });
-    await world.addScheme('tea', { type: 'percent', value: 500 });
+    const scheme = await world.addScheme('tea', { type: 'percent', value: 500 });
     const { retailer } = world;
     expect(await skusIn(retailer, { brand: 'Kesh' })).toEqual(['oil', 'shampoo']);
     expect(await skusIn(retailer, { category: 'Bath' })).toEqual(['shampoo']);
     expect(await skusIn(retailer, { brand: 'Kesh', inStock: true })).toEqual(['shampoo']);
-    expect(await skusIn(retailer, { onScheme: true })).toEqual(['tea']);
+    expect(await retailer.all(catalogRoutes.list, { onScheme: true })).toMatchObject([
+      { sku: 'tea', schemeIds: [scheme.id] },
+    ]);
     expect(await skusIn(retailer, { q: 'OIL alma' })).toEqual(['oil']);
     expect(await skusIn(retailer, { q: '8901030' })).toEqual(['oil']);
     expect(await retailer.call(productRoutes.groups, {})).toEqual({ brands: ['Kesh'], categories: ['Bath', 'Hair'] });

@@ -17,6 +17,17 @@ export const catalogItem = productLabel.extend({
 });
 export type CatalogItem = z.infer<typeof catalogItem>;
 
+/** A page leaves out what a product lacks, and names its schemes without repeating their terms on every row. */
+const catalogRow = catalogItem.omit({ offers: true }).extend({
+  mrp: z.int().optional(),
+  brand: z.string().optional(),
+  category: z.string().optional(),
+  barcode: z.string().optional(),
+  pictureId: z.string().optional(),
+  schemeIds: z.array(z.string()),
+});
+export type CatalogRow = z.infer<typeof catalogRow>;
+
 export const catalogRoutes = {
   list: route({
     method: 'GET',
@@ -30,7 +41,7 @@ export const catalogRoutes = {
       inStock: field.flag.optional(),
       onScheme: field.flag.optional(),
     }),
-    output: pageOf(catalogItem),
+    output: pageOf(catalogRow),
     topics: ['products', 'schemes', 'availability'],
   }),
 };

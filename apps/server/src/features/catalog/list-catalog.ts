@@ -1,4 +1,4 @@
-import { catalogRoutes, type Availability, type CatalogItem } from '@dms/domain/catalog';
+import { catalogRoutes, type Availability, type CatalogRow } from '@dms/domain/catalog';
 import { phrase, type Input, type Page } from '@dms/domain/core';
 import { taxRateOn } from '@dms/domain/pricing';
 import { sql } from 'kysely';
@@ -39,7 +39,7 @@ const figuresOf = prepared((db, { sellerOrgId, buyerOrgId, ids, today }: Trade &
     ),
 );
 
-async function listCatalog(reader: Reader, input: Input<typeof catalogRoutes.list>): Promise<Page<CatalogItem>> {
+async function listCatalog(reader: Reader, input: Input<typeof catalogRoutes.list>): Promise<Page<CatalogRow>> {
   const { db, today } = reader;
   const { buyer, sellerOrgId, buyerOrgId } = await findBuyer(reader, input.buyerOrgId);
   const [range, offers] = await Promise.all([currentRange(db), liveOffers(reader, buyer)]);
@@ -68,15 +68,15 @@ async function listCatalog(reader: Reader, input: Input<typeof catalogRoutes.lis
       name: product.name,
       unit: product.unit,
       caseSize: product.caseSize,
-      mrp: product.mrp,
-      brand: product.brand,
-      category: product.category,
-      barcode: product.barcode,
-      pictureId: product.pictureId,
+      mrp: product.mrp ?? undefined,
+      brand: product.brand ?? undefined,
+      category: product.category ?? undefined,
+      barcode: product.barcode ?? undefined,
+      pictureId: product.pictureId ?? undefined,
       price: ownPrices.get(product.id) ?? tierPriceOf(product, buyer.type),
       taxRateBps: taxRateOn(today, product),
       available: available.get(product.id) ?? 0,
-      offers: offers.on(product.id),
+      schemeIds: offers.on(product.id).map(({ id }) => id),
     })),
     nextCursor,
   };
