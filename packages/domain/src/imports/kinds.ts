@@ -239,7 +239,7 @@ export const importRules: Record<ImportKind, { roles: readonly Role[]; maxRows: 
   products: { roles: who.admin, maxRows: 100_000 },
   prices: { roles: who.admin, maxRows: 100_000 },
   partners: { roles: who.admin, maxRows: 20_000 },
-  stock: { roles: who.sellers, maxRows: 20_000 },
+  stock: { roles: who.sellers, maxRows: 15_000 },
   balances: { roles: who.sellers, maxRows: 10_000 },
   order: { roles: who.everyone, maxRows: limits.linesPerOrder },
 };
