@@ -51,13 +51,13 @@ export default function TodayScreen() {
             {
               title: t('suggested'),
               cell: ({ suggested }) => suggested.length > 0 && t('products', { count: suggested.length }),
-              phone: 'fact',
+              phone: 'footnote',
             },
             {
               title: t('dues'),
               align: 'right',
               cell: ({ outstanding, overdue }) => (
-                <Text variant="strong" tone={overdue > 0 ? 'bad' : 'ink'} align="right">
+                <Text variant="strong" tone={overdue > 0 ? 'bad' : 'ink'}>
                   {outstanding > 0
                     ? t(overdue > 0 ? 'owesLate' : 'owes', { amount: f.rupees(outstanding) })
                     : t('noDues')}

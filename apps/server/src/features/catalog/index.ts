@@ -9,6 +9,7 @@ import { createProduct, setTierPrices, updateProduct } from './save-product';
 export { findProducts, listProducts, type ProductRow } from './products';
 export { availabilityAt } from './list-catalog';
 export { currentRange, nextRevision, type Range } from './range';
+export { highestRateFrom } from './save-product';
 export { findSellables, priceFor, type Sellable } from './sellables';
 
 export const catalog: Feature = {

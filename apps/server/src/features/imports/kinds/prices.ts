@@ -2,10 +2,10 @@ import { isAboveMrp, productRefusals } from '@dms/domain/catalog';
 import { partnerTypes } from '@dms/domain/core';
 import { Unreadable } from '@dms/domain/imports';
 import type { Row } from '../../../platform/database';
-import { currentRange } from '../../catalog';
+import { highestRateFrom, currentRange } from '../../catalog';
 import type { Planner } from '../review';
 import { Directory, tierNamed } from './directory';
-import { highestRateOf, productFinder, reviseRange } from './range';
+import { productFinder, reviseRange } from './range';
 
 const BASE = 'base';
 
@@ -48,7 +48,7 @@ export const planPrices: Planner<'prices'> = async (reader, review) => {
       if (price === undefined || !review.isFirstWith(entry, found.field, productId, audience)) return [];
       const before = audience === BASE ? product.basePrice : listed.get(`${audience} ${productId}`);
       if (price === before) return [];
-      if (mrp && isAboveMrp(price, highestRateOf(product, today), mrp))
+      if (mrp && isAboveMrp(price, highestRateFrom(today, product), mrp))
         review.refuse(entry, field, productRefusals.aboveMrp(mrp).sentence);
       return [{ audience, price, before }];
     });

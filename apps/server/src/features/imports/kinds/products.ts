@@ -2,10 +2,10 @@ import { isAboveMrp, productRefusals, skuKeyOf } from '@dms/domain/catalog';
 import { importNotes, nameKeyOf, rowProblems, tidy, type ValuesOf } from '@dms/domain/imports';
 import { taxRateOn } from '@dms/domain/pricing';
 import { newId } from '../../../platform/ids';
-import { currentRange, type ProductRow } from '../../catalog';
+import { highestRateFrom, currentRange, type ProductRow } from '../../catalog';
 import type { Entry, Planner, Review } from '../review';
 import { groupBy } from '../../receivables';
-import { highestRateOf, reviseRange, skuKeyIn } from './range';
+import { reviseRange, skuKeyIn } from './range';
 
 const editable = [
   'name',
@@ -117,7 +117,7 @@ export const planProducts: Planner<'products'> = async ({ db, today }, review) =
 
     const after = withValues(before ?? blank(sku, taxRate), values, today);
     const holder = barcode && byBarcode.get(barcode);
-    const exceedsMrp = (price: number) => isAboveMrp(price, highestRateOf(after, today), after.mrp);
+    const exceedsMrp = (price: number) => isAboveMrp(price, highestRateFrom(today, after), after.mrp);
     if (before && editable.every((field) => after[field] === before[field])) review.settle(entry, 'unchanged');
     else if (holder && holder.id !== after.id)
       review.refuse(entry, 'barcode', productRefusals.barcodeTaken(holder.name).sentence);

@@ -1,19 +1,11 @@
 import { skuKeyOf } from '@dms/domain/catalog';
 import { importRefusals, nameKeyOf, rowProblems, tidy } from '@dms/domain/imports';
-import { taxRateOn } from '@dms/domain/pricing';
 import type { Command } from '../../../platform/commands';
-import { nextRevision, type ProductRow, type Range } from '../../catalog';
+import { nextRevision, type Range } from '../../catalog';
 import type { Entry, Review } from '../review';
 import { groupBy } from '../../receivables';
 
 export const skuKeyIn = (sku: string): string => skuKeyOf(tidy(sku));
-
-/** Today's rate, or a higher one that is yet to start. */
-export const highestRateOf = (product: ProductRow, today: string): number =>
-  Math.max(
-    taxRateOn(today, product),
-    ...(product.taxChanges ?? []).map(({ from, rateBps }) => (from > today ? rateBps : 0)),
-  );
 
 /** Takes the products' lock, and refuses if any has changed since the plan read them. Gives the next revision. */
 export async function reviseRange(tx: Command, planned: Pick<Range, 'revision'>): Promise<string> {
