@@ -1,7 +1,8 @@
 import { kycRoutes } from '@dms/domain/kyc';
 import { afterEach, expect, it } from '@jest/globals';
 import { gstinIn, MEGABYTE, pdfOf, submitKyc } from '../../server/test/support/papers';
-import { launch, openWorld, phone, press, see, type, waitFor } from './support/app';
+import { fireEvent } from '@testing-library/react-native';
+import { launch, openWorld, phone, press, screen, see, type, waitFor } from './support/app';
 
 afterEach(() => {
   phone.notificationPermission = 'granted';
@@ -76,7 +77,7 @@ it('check 9: falling to the reorder level raises one low-stock notification', as
   const { id: productId } = await world.addProduct('oil', { stock: 4 });
   await launch(world.distributor, 'StockItem', { productId });
   await press('Reorder level');
-  await type('Reorder level', '3');
+  fireEvent.changeText(await screen.findByDisplayValue('0'), '3');
   await press('Save');
   await waitFor(async () => expect(await world.distributor.stockOf('oil')).toMatchObject({ reorderLevel: 3 }));
   await world.dispatched({ oil: 1 });

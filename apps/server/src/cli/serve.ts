@@ -1,14 +1,24 @@
 import { openLog } from '../platform/log';
+import { hasOneWriter, takeCommands } from '../platform/one-writer';
 import { startProcesses, stopSignal } from '../platform/processes';
 import type { Settings } from '../platform/settings';
+
+async function openWriter(settings: Settings) {
+  const [{ endpoints }, { openServices }] = await Promise.all([import('../features'), import('../services')]);
+  return { endpoints, services: await openServices(settings) };
+}
 
 export async function serve(settings: Settings): Promise<void> {
   const stopped = stopSignal();
   const log = openLog(settings);
   if (settings.metrics) await (await import('../platform/metrics')).serveMetrics(settings.metrics);
-  const { started, stop } = await startProcesses(new URL('./server-process.js', import.meta.url), settings, (err) =>
+  const opening = hasOneWriter(settings) ? openWriter(settings) : undefined;
+  if (opening) takeCommands(opening);
+  const script = new URL('./server-process.js', import.meta.url);
+  const { started, stop } = await startProcesses(script, settings, (err) =>
     log.error({ err }, 'A server process is being replaced'),
   );
+  const writer = await opening;
 
   for (const { madeUpPassword } of started)
     if (madeUpPassword) console.log(`Sign in as admin with the password ${madeUpPassword} (shown only now).`);
@@ -16,4 +26,5 @@ export async function serve(settings: Settings): Promise<void> {
 
   await stopped;
   await stop();
+  await writer?.services.database.close();
 }

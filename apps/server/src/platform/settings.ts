@@ -36,7 +36,7 @@ const variablesSchema = z.object({
   DMS_S3_SECRET_KEY: z.string().optional(),
   DMS_S3_ENDPOINT: z.url({ protocol: /^https?$/ }).optional(),
   DMS_S3_REGION: z.string().default('ap-south-1'),
-  DMS_PROCESSES: wholeNumber(1, 64).default(Math.min(availableParallelism(), 4)),
+  DMS_PROCESSES: wholeNumber(1, 64).default(Math.max(1, Math.min(availableParallelism() - 1, 4))),
   DMS_REQUESTS_PER_MINUTE: wholeNumber(10, 1e9).default(600_000),
   DMS_METRICS_PORT: port.min(1).optional(),
   DMS_METRICS_HOST: z.string().default('127.0.0.1'),

@@ -23,6 +23,8 @@ export interface Endpoint<R extends Route = Route> {
   run(call: Call, input: Input<R>): Promise<Output<R>>;
   /** The part that runs in the background, if any. */
   task?: Task;
+  /** It is one transaction and nothing else, so any process can run it. */
+  isPlainCommand?: true;
 }
 
 export function admit(route: Route, caller: Caller): void {
@@ -64,4 +66,4 @@ export const preparedCommand = <R extends Route, Prepared>(
 export const command = <R extends Route>(
   route: R,
   run: (tx: Command, input: Input<R>) => Promise<Output<R>>,
-): Endpoint<R> => preparedCommand(route, () => Promise.resolve(), run);
+): Endpoint<R> => ({ ...preparedCommand(route, () => Promise.resolve(), run), isPlainCommand: true });

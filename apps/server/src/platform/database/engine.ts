@@ -19,6 +19,10 @@ export interface Connection {
   readonly compiler: QueryCompiler;
   readonly adapter: DialectAdapter;
   run<Row>(sql: string, parameters: readonly unknown[]): Promise<QueryResult<Row>>;
+  /** A statement of a hot path, which takes little time and so may share its connection with other requests'. */
+  runQuick<Row>(sql: string, parameters: readonly unknown[]): Promise<QueryResult<Row>>;
+  /** A write whose outcome the caller does not read. Like the three below, it may fail a later step instead of itself. */
+  send(sql: string, parameters: readonly unknown[]): Promise<void>;
   writeBatches(batches: readonly RowBatch[]): Promise<void>;
   lockRows(table: string, ids: readonly string[]): Promise<void>;
   lockName(name: string): Promise<void>;

@@ -1,4 +1,4 @@
-import { accept, field, refuse, type Page, type PageRequest } from '@dms/domain/core';
+import { field, refuse, type Page, type PageRequest } from '@dms/domain/core';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import * as z from 'zod';
 
@@ -6,7 +6,9 @@ const position = z.array(field.anyText(300).or(z.int()));
 
 export function readCursor(cursor: string, length: number): (string | number)[] {
   try {
-    return accept(position.length(length), JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+    const values = position.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+    if (values.length !== length) throw new RangeError('The cursor belongs to another list');
+    return values;
   } catch {
     throw refuse.malformed().at('cursor');
   }

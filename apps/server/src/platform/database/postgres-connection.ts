@@ -1,6 +1,6 @@
 import { PostgresAdapter, PostgresQueryCompiler, type FunctionNode, type QueryResult } from 'kysely';
-import type pg from 'pg';
 import { quoted, ValueList, type Connection, type RowBatch } from './engine';
+import type { Ask } from './postgres-pipeline';
 
 class Compiler extends PostgresQueryCompiler {
   protected override visitFunction(node: FunctionNode): void {
@@ -29,6 +29,12 @@ function nameOf(sql: string): string | undefined {
   return statementNames.get(sql);
 }
 
+const queryOf = (text: string, parameters: readonly unknown[]) => ({
+  name: parameters.length > 0 ? nameOf(text) : undefined,
+  text,
+  values: parameters.map(toStored),
+});
+
 function batchSql({ table, rows, onConflict = '', updateBy }: RowBatch, parameter: number): string {
   const columns = Object.keys(rows[0] ?? {});
   const given = `json_populate_recordset(null::${quoted(table)}, $${parameter}) given`;
@@ -44,38 +50,69 @@ function batchSql({ table, rows, onConflict = '', updateBy }: RowBatch, paramete
   return `update ${quoted(table)} stored set ${changes.join()} from ${given} where ${same.join(' and ')}`;
 }
 
+/** A larger batch is waited for, so that a long copy cannot pile up unsent. */
+const MAX_ROWS_UNAWAITED = 500;
+
 export class PostgresConnection implements Connection {
   readonly engine = 'postgres';
   readonly compiler = new Compiler();
   readonly adapter = new PostgresAdapter();
 
-  constructor(private readonly client: pg.Pool | pg.PoolClient) {}
+  /** The first failure among the statements that nobody waited for. It aborts the transaction, and so explains the rest. */
+  private failure: unknown;
 
-  async run<Row>(sql: string, parameters: readonly unknown[]): Promise<QueryResult<Row>> {
-    const name = parameters.length > 0 ? nameOf(sql) : undefined;
-    const { rows, rowCount } = await this.client.query({ name, text: sql, values: parameters.map(toStored) });
-    return { rows: rows as Row[], numAffectedRows: BigInt(rowCount ?? 0) };
+  constructor(
+    private readonly ask: Ask,
+    private readonly askQuickly = ask,
+  ) {}
+
+  async run<Row>(sql: string, parameters: readonly unknown[], ask = this.ask): Promise<QueryResult<Row>> {
+    try {
+      const { rows, rowCount } = await ask(queryOf(sql, parameters));
+      if (!this.failure) return { rows: rows as Row[], numAffectedRows: BigInt(rowCount ?? 0) };
+    } catch (error) {
+      throw this.failure ?? error;
+    }
+    throw this.failure;
+  }
+
+  runQuick<Row>(sql: string, parameters: readonly unknown[]): Promise<QueryResult<Row>> {
+    return this.run(sql, parameters, this.askQuickly);
+  }
+
+  // The database carries statements out in order, so a lock or a write need not be waited for before the next is sent.
+  async send(sql: string, parameters: readonly unknown[]): Promise<void> {
+    this.ask(queryOf(sql, parameters)).catch((error: unknown) => (this.failure ??= error));
+  }
+
+  async begin(statement: string): Promise<void> {
+    this.failure = undefined;
+    await this.send(statement, []);
+  }
+
+  async commit(): Promise<void> {
+    const { command } = await this.ask({ text: 'commit' });
+    if (command !== 'COMMIT' || this.failure)
+      throw this.failure ?? new Error('The transaction had failed before its commit');
   }
 
   async writeBatches(batches: readonly RowBatch[]): Promise<void> {
     const filled = batches.filter(({ rows }) => rows.length > 0);
     if (filled.length === 0) return;
     const steps = filled.map((batch, index) => `step${index} as (${batchSql(batch, index + 1)})`);
-    await this.run(
-      `with ${steps.join()} select`,
-      filled.map(({ rows }) => rows),
-    );
+    const [sql, lists] = [`with ${steps.join()} select`, filled.map(({ rows }) => rows)];
+    await (lists.some(({ length }) => length > MAX_ROWS_UNAWAITED) ? this.run(sql, lists) : this.send(sql, lists));
   }
 
   // Plain FOR UPDATE would deadlock against the share locks that foreign keys take.
   async lockRows(table: string, ids: readonly string[]): Promise<void> {
-    await this.run(`select from ${quoted(table)} where id = any($1) order by id for no key update`, [
+    await this.send(`select from ${quoted(table)} where id = any($1) order by id for no key update`, [
       new ValueList(ids),
     ]);
   }
 
   async lockName(name: string): Promise<void> {
-    await this.run('select pg_advisory_xact_lock(hashtextextended($1, 0))', [name]);
+    await this.send('select pg_advisory_xact_lock(hashtextextended($1, 0))', [name]);
   }
 
   async nextSerial(): Promise<number> {

@@ -3,6 +3,7 @@ import { Db } from './db';
 import type { Database } from './engine';
 import { changeFollower, commitAnnouncer } from './postgres-changes';
 import { PostgresConnection } from './postgres-connection';
+import { pipelineOver, sharedPipeline } from './postgres-pipeline';
 
 const POOL_SIZE = 16;
 const MAX_ATTEMPTS = 3;
@@ -18,23 +19,37 @@ for (const type of [pg.types.builtins.INT8, pg.types.builtins.NUMERIC]) {
 }
 
 export function openPostgres(connectionString: string): Database {
-  const pool = new pg.Pool({ connectionString, max: POOL_SIZE, types, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString,
+    max: POOL_SIZE,
+    types,
+    connectionTimeoutMillis: 10_000,
+    pipeline: true,
+  });
   // A lost connection also fails its query, or leaves the pool if idle. Unheard, the event would end the process.
   const ignore = () => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   const announcer = commitAnnouncer(pool);
-  const dbs = new WeakMap<pg.PoolClient, Db>();
+  const quickReads = sharedPipeline(pool);
+  const sessions = new WeakMap<pg.PoolClient, { link: PostgresConnection; db: Db }>();
+
+  function sessionOn(client: pg.PoolClient) {
+    const known = sessions.get(client);
+    if (known) return known;
+    const link = new PostgresConnection(pipelineOver(client));
+    const session = { link, db: new Db(link) };
+    sessions.set(client, session);
+    return session;
+  }
 
   async function transact<Result>(begin: string, work: (db: Db) => Promise<Result>): Promise<Result> {
     const client = await pool.connect();
-    const db = dbs.get(client) ?? new Db(new PostgresConnection(client));
-    dbs.set(client, db);
+    const { link, db } = sessionOn(client);
     let isBroken = false;
     try {
-      await client.query(begin);
+      await link.begin(begin);
       const result = await work(db);
-      const { command } = await client.query('commit');
-      if (command !== 'COMMIT') throw new Error('The transaction had failed before its commit');
+      await link.commit();
       return result;
     } catch (error) {
       await client.query('rollback').catch(() => (isBroken = true));
@@ -45,7 +60,7 @@ export function openPostgres(connectionString: string): Database {
   }
 
   return {
-    reader: new Db(new PostgresConnection(pool)),
+    reader: new Db(new PostgresConnection((query) => pool.query(query), quickReads.ask)),
     async write(work) {
       for (let attempt = 1; ; attempt++) {
         try {
@@ -61,6 +76,7 @@ export function openPostgres(connectionString: string): Database {
     follow: changeFollower(pool, connectionString),
     async close() {
       await announcer.flush();
+      await quickReads.close();
       await pool.end();
     },
   };

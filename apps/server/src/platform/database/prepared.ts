@@ -23,8 +23,11 @@ function bind(parameter: unknown, values: Record<string, unknown>): unknown {
 export function prepared<Values extends object, Row>(build: (db: Db, values: Values) => Compilable<Row>) {
   const compiled: Partial<Record<EngineName, CompiledQuery<Row>>> = {};
   return async (db: Db, values: Values): Promise<Row[]> => {
-    const { sql, parameters } = (compiled[db.link.engine] ??= build(db, slots as Values).compile());
+    const { sql, parameters, query } = (compiled[db.link.engine] ??= build(db, slots as Values).compile());
     const bound = parameters.map((parameter) => bind(parameter, values as Record<string, unknown>));
-    return (await db.link.run<Row>(sql, bound)).rows;
+    if (query.kind === 'SelectQueryNode' || ('returning' in query && query.returning))
+      return (await db.link.runQuick<Row>(sql, bound)).rows;
+    await db.link.send(sql, bound);
+    return [];
   };
 }

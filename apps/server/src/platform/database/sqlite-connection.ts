@@ -71,6 +71,14 @@ export class SqliteConnection implements Connection {
     return this.runNow(sql, parameters);
   }
 
+  async runQuick<Row>(sql: string, parameters: readonly unknown[]): Promise<QueryResult<Row>> {
+    return this.runNow(sql, parameters);
+  }
+
+  async send(sql: string, parameters: readonly unknown[]): Promise<void> {
+    this.runNow(sql, parameters);
+  }
+
   // In process there is no round trip to save, so one cached statement runs for each row.
   async writeBatches(batches: readonly RowBatch[]): Promise<void> {
     for (const batch of batches) {

@@ -7,10 +7,19 @@ import { SqliteWriter, whenFree } from './sqlite-writer';
 /** How soon a commit by another process reaches this one's sockets. */
 const FOLLOW_EVERY_MS = 25;
 
+/** Trade writes the same pages again and again, and a checkpoint copies each only once. */
+const CHECKPOINT_AFTER_PAGES = 8_000;
+
 export async function openSqlite(file: string): Promise<Database> {
   const writing = new SqliteConnection(file);
   // better-sqlite3 is built with a weaker default for WAL, which can lose the last commits in a power cut.
-  for (const pragma of ['busy_timeout = 0', 'journal_mode = wal', 'synchronous = full', 'foreign_keys = on']) {
+  for (const pragma of [
+    'busy_timeout = 0',
+    'journal_mode = wal',
+    'synchronous = full',
+    'foreign_keys = on',
+    `wal_autocheckpoint = ${CHECKPOINT_AFTER_PAGES}`,
+  ]) {
     await whenFree(() => writing.sqlite.pragma(pragma));
   }
   const reading = new SqliteConnection(file, { readonly: true });

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { API_PREFIX } from '@dms/domain/core';
-import helmet from '@fastify/helmet';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Endpoint, Services } from '../commands';
 import { serveSockets } from '../live/sockets';
 import { openLog } from '../log';
@@ -69,7 +69,9 @@ export async function createApp({
     frameworkErrors: answerError,
   });
   app.setErrorHandler(answerError);
-  await app.register(helmet, { contentSecurityPolicy: { useDefaults: false, directives: contentPolicy } });
+  // Fastify's plugin for it builds the policy again for each request.
+  const secure = helmet({ contentSecurityPolicy: { useDefaults: false, directives: contentPolicy } });
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
 
   observe(app, services.database, meters);
   finishRequestsOnClose(app);

@@ -1,14 +1,11 @@
-import { Refusal } from '@dms/domain/core';
 import { Piscina } from 'piscina';
 import type { Services, Task } from '../commands/context';
+import { outcomeOf, resultOf, type Outcome } from '../outcome';
 
 export interface TaskOrder {
   name: string;
   input: unknown;
 }
-
-/** An error loses its class between threads, so a refusal travels as data. */
-type Outcome = { result: unknown } | { refusal: Refusal };
 
 const IDLE_MS = 20_000;
 
@@ -24,12 +21,7 @@ export function backgroundThreads(script: URL, workerData: unknown) {
     resourceLimits: { maxOldGenerationSizeMb: 1024 },
     atomics: 'disabled',
   });
-  const run: Services['inBackground'] = async ({ name }, input) => {
-    const outcome = await pool.run({ name, input });
-    if ('result' in outcome) return outcome.result as never;
-    const { status, code, sentence } = outcome.refusal;
-    throw Object.assign(new Refusal(status, code, sentence), outcome.refusal);
-  };
+  const run: Services['inBackground'] = async ({ name }, input) => resultOf(await pool.run({ name, input })) as never;
   return { run, close: () => pool.close() };
 }
 
@@ -41,10 +33,5 @@ export async function carryOut(
 ): Promise<Outcome> {
   const task = tasks.find((known) => known.name === name);
   if (!task) throw new Error(`No feature lists the task "${name}"`);
-  try {
-    return { result: await task.run(services, input as never) };
-  } catch (error) {
-    if (error instanceof Refusal) return { refusal: { ...error } as Refusal };
-    throw error;
-  }
+  return outcomeOf(() => task.run(services, input as never));
 }
