@@ -39,21 +39,24 @@ function columnSql(engine: EngineName, name: string, { kind, isNullable, initial
     .join(' ');
 }
 
-function tableSql(engine: EngineName, name: string, { columns, key = ['id'], indexes = [], checks = [], wide }: Table) {
+function tableSql(engine: EngineName, name: string, { columns, key = ['id'], checks = [], wide }: Table) {
   const parts = [
     ...Object.entries(columns).map(([columnName, column]) => columnSql(engine, columnName, column)),
     `primary key (${key.map(quoted).join(', ')})`,
     ...checks.map((check) => `check (${check})`),
   ];
-  return [
-    `create table ${quoted(name)} (${parts.join(', ')})${engine === 'sqlite' && !wide ? ' without rowid' : ''}`,
-    ...indexes.map(({ on, unique, where }) => {
-      const indexName = quoted([name, ...on, ...(where ? ['partial'] : [])].join('_'));
-      const target = `${quoted(name)} (${on.map(quoted).join(', ')})`;
-      return `create ${unique ? 'unique ' : ''}index ${indexName} on ${target}${where ? ` where ${where}` : ''}`;
-    }),
-  ];
+  return `create table ${quoted(name)} (${parts.join(', ')})${engine === 'sqlite' && !wide ? ' without rowid' : ''}`;
 }
+
+export const indexesOf = (table: string, { indexes = [] }: Table) =>
+  indexes.map(({ on, unique, where }) => {
+    const name = quoted([table, ...on, ...(where ? ['partial'] : [])].join('_'));
+    const target = `${quoted(table)} (${on.map(quoted).join(', ')})`;
+    return {
+      name,
+      create: `create ${unique ? 'unique ' : ''}index ${name} on ${target}${where ? ` where ${where}` : ''}`,
+    };
+  });
 
 async function runAll(db: Db, statements: string[]): Promise<void> {
   for (const statement of statements) await db.link.run(statement, []);
@@ -64,7 +67,10 @@ export const createEngineTables = (db: Db): Promise<void> => runAll(db, engineTa
 export const createTables = (db: Db, tables: Record<string, Table>): Promise<void> =>
   runAll(
     db,
-    Object.entries(tables).flatMap(([name, table]) => tableSql(db.link.engine, name, table)),
+    Object.entries(tables).flatMap(([name, table]) => [
+      tableSql(db.link.engine, name, table),
+      ...indexesOf(name, table).map(({ create }) => create),
+    ]),
   );
 
 /** Brings a database to the last format in one transaction. Servers that start together take turns. */
