@@ -1,6 +1,6 @@
 import { reactions } from './features';
 import type { Services } from './platform/commands';
-import { openFiles } from './platform/files';
+import { commandScanner, openFiles } from './platform/files';
 import type { Settings } from './platform/settings';
 import { openMigrated } from './schema/open';
 
@@ -15,6 +15,7 @@ export async function openServices(settings: Settings, options: ServiceOptions =
   const services: Services = {
     database,
     files: await openFiles(settings),
+    scan: settings.scanCommand ? commandScanner(settings.scanCommand) : undefined,
     clock: options.clock ?? (() => new Date()),
     reactions,
     inBackground: options.inBackground ?? ((task, input) => task.run(services, input)),

@@ -32,6 +32,16 @@ describe('an upload', () => {
     expect((await retailer.download(uploadRoutes.download, { id })).equals(pdfOf(5 * MEGABYTE))).toBe(true);
   });
 
+  it('is kept only if the scanner, where one is set, calls it clean', async () => {
+    const scanner = 'case "$(cat)" in *infected*) exit 1;; *unreadable*) exit 2;; esac';
+    const world = await openWorld({ env: { DMS_SCAN_COMMAND: scanner, DMS_LOG_LEVEL: 'silent' } });
+    const send = (words: string) => uploadAs(world.retailer, Buffer.from(`%PDF-1.4 ${words}`));
+    await expect(send('infected')).rejects.toMatchObject({ code: 'infected' });
+    await expect(send('unreadable')).rejects.toMatchObject({ status: 500 });
+    const { id } = await send('a licence');
+    expect(await storedFiles(world)).toEqual([id]);
+  });
+
   it('is stored once when it is sent twice', async () => {
     const world = await openWorld();
     const send = () => world.retailer.call(uploadRoutes.create, {}, { bytes: png, key: 'once' });

@@ -36,6 +36,7 @@ const variablesSchema = z.object({
   DMS_S3_SECRET_KEY: z.string().optional(),
   DMS_S3_ENDPOINT: z.url({ protocol: /^https?$/ }).optional(),
   DMS_S3_REGION: z.string().default('ap-south-1'),
+  DMS_SCAN_COMMAND: z.string().optional(),
   DMS_PROCESSES: wholeNumber(1, 64).default(Math.max(1, Math.min(availableParallelism() - 1, 4))),
   DMS_REQUESTS_PER_MINUTE: wholeNumber(10, 1e9).default(600_000),
   DMS_METRICS_PORT: port.min(1).optional(),
@@ -90,6 +91,7 @@ export function readSettings(variables: Record<string, string | undefined>) {
           credentials: { accessKeyId: env.DMS_S3_ACCESS_KEY ?? '', secretAccessKey: env.DMS_S3_SECRET_KEY ?? '' },
         }
       : undefined,
+    scanCommand: env.DMS_SCAN_COMMAND,
     processes: env.DMS_PROCESSES,
     requestsPerMinute: env.DMS_REQUESTS_PER_MINUTE,
     metrics: env.DMS_METRICS_PORT ? { host: env.DMS_METRICS_HOST, port: env.DMS_METRICS_PORT } : undefined,

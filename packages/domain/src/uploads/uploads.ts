@@ -44,6 +44,8 @@ export const uploadRoutes = {
 export const uploadRefusals = {
   ...refusals(400, {
     wrongFileType: () => phrase('Choose a PDF, JPG or PNG file', 'PDF, JPG या PNG फ़ाइल चुनें'),
+    infected: () =>
+      phrase('The virus scanner refused this file. Choose another', 'वायरस स्कैनर ने यह फ़ाइल रोक दी। कोई दूसरी चुनें'),
     notAPicture: () => phrase('Choose a JPG or PNG picture', 'JPG या PNG तस्वीर चुनें'),
   }),
   ...refusals(409, {

@@ -29,14 +29,20 @@ const linesOfNote = prepared((db, { id }: { id: string }) =>
   db.selectFrom('deliveryLines').selectAll().where('noteId', '=', id).orderBy('position').orderBy('batchNo'),
 );
 
-async function lockInTransit(tx: Command, id: string, sides: ('sellerOrgId' | 'buyerOrgId')[]) {
-  const order = await lockOrder(tx, found((await noteWithId(tx.db, { id }))[0]).orderId);
+/** The seller is locked only when its stock will move, so that its shops' GRNs do not hold up its billing. */
+async function lockInTransit(tx: Command, id: string, sides: ('sellerOrgId' | 'buyerOrgId')[], goodsGoBack: boolean) {
+  const order = await lockOrder(
+    tx,
+    found((await noteWithId(tx.db, { id }))[0]).orderId,
+    goodsGoBack ? 'both' : 'buyer',
+  );
   allowOnly(sides.some((side) => actsAs(tx.caller, order[side])));
-  const note = found((await noteWithId(tx.db, { id }))[0]);
+  const [[stored], sent] = await Promise.all([noteWithId(tx.db, { id }), linesOfNote(tx.db, { id })]);
+  const note = found(stored);
   if (note.status === 'TakenBack') throw deliveryRefusals.alreadyTakenBack();
   if (note.status !== 'Dispatched') throw deliveryRefusals.alreadyReceived();
   tx.concerns({ id, label: note.number, sellerOrgId: note.sellerOrgId, buyerOrgId: note.buyerOrgId });
-  return { order, note, sent: await linesOfNote(tx.db, { id }) };
+  return { order, note, sent };
 }
 
 function statusAfter(lines: NoteLine[]): NoteStatus {
@@ -97,7 +103,8 @@ async function closeNote(tx: Command, order: LockedOrder, sent: Note, lines: Not
 }
 
 export async function receiveGoods(tx: Command, { id, lines: counted }: Input<typeof deliveryRoutes.receive>) {
-  const { order, note, sent } = await lockInTransit(tx, id, ['buyerOrgId', 'sellerOrgId']);
+  const goodsGoBack = counted.some(({ refusedQty }) => refusedQty);
+  const { order, note, sent } = await lockInTransit(tx, id, ['buyerOrgId', 'sellerOrgId'], goodsGoBack);
   const lines = countAgainst(sent, counted);
   const readers = { orgIds: [note.sellerOrgId, note.buyerOrgId] };
   for (const { photoId } of lines) if (photoId) await attachUpload(tx, photoId, readers, { pictureOnly: true });
@@ -105,7 +112,7 @@ export async function receiveGoods(tx: Command, { id, lines: counted }: Input<ty
 }
 
 export async function takeDeliveryBack(tx: Command, { id, reason }: Input<typeof deliveryRoutes.takeBack>) {
-  const { order, note, sent } = await lockInTransit(tx, id, ['sellerOrgId']);
+  const { order, note, sent } = await lockInTransit(tx, id, ['sellerOrgId'], true);
   return closeNote(
     tx,
     order,

@@ -26,11 +26,14 @@ export function notifyUsers(tx: Command, userIds: string[], ...notices: Notice[]
 /** Puts notices in the inbox of each of an organisation's users, and on their sockets after the commit. */
 export async function notify(tx: Command, orgId: string, ...notices: Notice[]): Promise<void> {
   if (notices.length === 0) return;
-  const users = await readersAt(tx.db, { orgId });
-  notifyUsers(
-    tx,
-    users.map(({ id }) => id),
-    ...notices,
+  tx.alongside(
+    readersAt(tx.db, { orgId }).then((users) =>
+      notifyUsers(
+        tx,
+        users.map(({ id }) => id),
+        ...notices,
+      ),
+    ),
   );
 }
 

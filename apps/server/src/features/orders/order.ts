@@ -23,9 +23,15 @@ const linesOf = prepared((db, { id }: { id: string }) =>
 );
 
 /** The caller must then check its own part in the order. */
-export async function lockOrder(tx: Command, id: string): Promise<LockedOrder> {
-  const parties = await lockParties(tx, found((await headOf(tx.db, { id }))[0]));
-  return { ...found((await headOf(tx.db, { id }))[0]), lines: await linesOf(tx.db, { id }), parties };
+export async function lockOrder(tx: Command, id: string, which: 'both' | 'buyer' = 'both'): Promise<LockedOrder> {
+  const trade = found((await headOf(tx.db, { id }))[0]);
+  // The lock goes first, so the reads that follow it see what its last holder left.
+  const [parties, [head], lines] = await Promise.all([
+    lockParties(tx, trade, which),
+    headOf(tx.db, { id }),
+    linesOf(tx.db, { id }),
+  ]);
+  return { ...found(head), lines, parties };
 }
 
 export async function lockAsSeller(tx: Command, id: string): Promise<LockedOrder> {
@@ -61,10 +67,11 @@ export async function saveOrder(tx: Command, order: LockedOrder): Promise<Locked
   const { id, status, notesInTransit } = order;
   const isOpen = openStatuses.includes(status);
   const openValue = isOpen ? sumBy(order.lines, (line) => amountOf(unsentPart(order, line))) : 0;
-  const shortOfStock = isOpen && order.shortOfStock;
-  await tx.db.updateRows('orders', ['id'], [{ id, status, openValue, notesInTransit, shortOfStock }]);
+  // The flag is raised under the seller's lock, which a GRN does not hold, so an open order's is left as it is stored.
+  const cleared = isOpen ? {} : { shortOfStock: false };
+  await tx.db.updateRows('orders', ['id'], [{ id, status, openValue, notesInTransit, ...cleared }]);
   await changeOpenOrders(tx, order, openValue - order.openValue);
-  return { ...order, openValue, shortOfStock };
+  return { ...order, openValue, ...cleared };
 }
 
 export async function moveOrder(

@@ -26,12 +26,15 @@ export async function issueInvoice(
   { lines: given, ...origin }: Bill,
 ): Promise<InvoiceRow> {
   const type = origin.kind === 'sale' ? 'invoice' : 'debitNote';
-  const { creditDays } = await findAccount(tx.db, parties);
+  const [{ creditDays }, numbered] = await Promise.all([
+    findAccount(tx.db, parties),
+    nextNumber(tx, parties.seller, type),
+  ]);
   const totals = totalsOf(given);
   const invoice: InvoiceRow = {
     id: newId(),
     ...origin,
-    ...(await nextNumber(tx, parties.seller, type)),
+    ...numbered,
     ...partiesOnRecord(parties),
     ...totals,
     viaOrgId: parties.seller.parentOrgId,

@@ -135,11 +135,10 @@ export async function recordOpeningBills(tx: Command, given: OpeningBill[]): Pro
       onAccount,
     })),
   );
-  // One hint for each seller and territory, since an import may touch every shop.
   const territories = new Set([...orgs.values()].flatMap(({ territory }) => territory ?? []));
   tx.changed('receivables', [
     'admins',
-    ...sellerIds.flatMap((id) => [`org:${id}`, `buyersOf:${id}`] as const),
+    ...[...sellerIds, ...buyerIds].map((id) => `org:${id}` as const),
     ...Array.from(territories, (name) => `territory:${name}` as const),
   ]);
   return entries;

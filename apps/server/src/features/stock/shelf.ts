@@ -78,11 +78,15 @@ export class Shelf {
 
   /** Reserving moves no batch, so it need not load them. */
   static async open(tx: Command, orgId: string, productIds: string[], { withBatches = true } = {}): Promise<Shelf> {
-    const items = await itemsAt(tx.db, { orgId, productIds });
+    const place = { orgId, productIds };
+    const [items, batches] = await Promise.all([
+      itemsAt(tx.db, place),
+      withBatches ? batchesAt(tx.db, place) : undefined,
+    ]);
     const shelf = new Shelf(tx, orgId, new Map(items.map((item) => [item.productId, item])));
     if (withBatches || items.some(({ nextExpiry }) => hasExpired(nextExpiry, tx.today))) {
       for (const productId of productIds) shelf.batches.set(productId, []);
-      for (const batch of await batchesAt(tx.db, { orgId, productIds })) shelf.batchesOf(batch.productId).push(batch);
+      for (const batch of batches ?? (await batchesAt(tx.db, place))) shelf.batchesOf(batch.productId).push(batch);
       if (shelf.unfitBatches().length > 0) await shelf.save();
     }
     return shelf;

@@ -42,6 +42,7 @@ async function register(tx: Command, file: Omit<Upload, 'fileUrl'>): Promise<Upl
 export const storeUpload = action(uploadRoutes.create, async (call, input) => {
   const { services, bytes = Buffer.alloc(0) } = call;
   const { contentType, extension } = await judgeByContent(bytes);
+  if ((await services.scan?.(bytes)) === 'infected') throw uploadRefusals.infected();
   // A download is saved under this name, so its ending must tell the truth.
   const name = `${input.name?.replace(/\.\w{1,5}$/, '') || 'file'}.${extension}`;
   const id = newId();

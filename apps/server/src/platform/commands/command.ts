@@ -21,6 +21,7 @@ export class Command implements Reader {
   subject: Subject | undefined;
   private readonly appended = new Map<TableName, object[]>();
   private readonly changes: Change[] = [];
+  private readonly unfinished: Promise<void>[] = [];
 
   constructor(
     services: Services,
@@ -39,6 +40,13 @@ export class Command implements Reader {
     this.appended.set(table, (this.appended.get(table) ?? []).concat(rows));
   }
 
+  /** Lets work go on beside the rest of the command, which saves a round trip. The commit waits for it. */
+  alongside(work: Promise<void>): void {
+    // Its failure is reported by the flush, or is of no interest because the command has failed first.
+    work.catch(() => undefined);
+    this.unfinished.push(work);
+  }
+
   /** Tells the sockets on these channels, after the commit, to read a topic again. */
   changed(topic: Topic, channels: Channel[]): void {
     this.changes.push({ topic, channels });
@@ -54,6 +62,7 @@ export class Command implements Reader {
   }
 
   async flush(): Promise<void> {
+    await Promise.all(this.unfinished);
     if (this.changes.length > 0) this.append('changes', [{ at: this.now, payload: this.changes }]);
     await this.db.link.writeBatches(Array.from(this.appended, ([table, rows]) => ({ table, rows })));
   }

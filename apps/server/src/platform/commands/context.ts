@@ -1,6 +1,7 @@
 import { businessDate, type KycStatus, type Language, type OrgType, type Role } from '@dms/domain/core';
 import type { Database, Db } from '../database';
 import type { FileStore } from '../files/file-store';
+import type { Scanner } from '../files/scanner';
 import type { Reaction } from './events';
 
 /** Who is asking, as their session stands at this request. */
@@ -40,6 +41,7 @@ export interface Task<Input = never, Result = unknown> {
 export interface Services {
   database: Database;
   files: FileStore;
+  scan?: Scanner;
   clock: () => Date;
   reactions: readonly Reaction[];
   inBackground: <Input, Result>(task: Task<Input, Result>, input: Input) => Promise<Result>;
