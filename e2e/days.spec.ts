@@ -34,6 +34,7 @@ test('warehouse day', async ({ world, open }) => {
     await expectAccessible(clerk);
     await button(clerk, 'Approve and dispatch (60)').click();
     await button(clerk, 'Dispatch and invoice').click();
+    await button(clerk, 'Bill without it').click();
     await expect(text(clerk, '59 of 60 dispatched')).toBeVisible();
     await expect(row(clerk, short.number)).toContainText(/420.*Not done/);
   });

@@ -65,6 +65,7 @@ test('checks 7 and 8: a part dispatch is invoiced, and its shortage needs a reas
   await button(seller, 'Create delivery note').click();
   await input(seller, 'Pieces of Soap to send').fill('5');
   await button(seller, 'Dispatch and invoice').click();
+  await button(seller, 'Bill without it').click();
   await expect(text(shop, 'Partly dispatched')).toBeVisible();
   expect(await world.distributor.stockOf('soap')).toMatchObject({ onHand: 995 });
   expect(await world.retailer.account()).toMatchObject({ outstanding: rupees(500) });
@@ -142,6 +143,7 @@ test('an order of 675 lines is dispatched and received on a phone', async ({ wor
   const seller = await open(world.distributor, `/orders/${order.id}`);
   await button(seller, 'Create delivery note').click();
   await button(seller, 'Dispatch and invoice').click();
+  await button(seller, 'Bill without it').click();
   const shop = await open(world.retailer, `/orders/${order.id}`);
   await button(shop, 'Receive goods').click();
   await button(shop, 'Post GRN').click();

@@ -29,6 +29,7 @@ it('checks 7 and 8: a part dispatch, received short', async () => {
   await launch(world.distributor, 'Dispatch', { orderId: order.id });
   await type('Pieces of Soap to send', '5');
   await press('Dispatch and invoice');
+  await press('Bill without it');
   await see(/^DN\//);
   expect(await world.distributor.order(order)).toMatchObject({ status: 'PartlyDispatched' });
 

@@ -26,6 +26,7 @@ const sequels = [
   'setOff',
   'refund',
   'writeOff',
+  'writeOffReversal',
 ] as const;
 
 const sale = fc.record({
@@ -137,6 +138,14 @@ async function trade(sales: (typeof trades)[number]) {
         });
         totals.writtenOff += amount;
         till.settled += amount;
+      } else if (sequel === 'writeOffReversal') {
+        const letOff = (await seller.all(invoiceRoutes.list, { orgId: buyer.orgId })).find(
+          ({ writtenOff }) => writtenOff > 0,
+        );
+        if (!letOff) continue;
+        const { amount } = await seller.call(accountRoutes.reverseWriteOff, { id: letOff.id, reason: 'Paying' });
+        totals.writtenOff -= amount;
+        till.settled -= amount;
       } else continue;
       happened.add(sequel);
     }

@@ -37,6 +37,13 @@ describe('the catalog', () => {
     expect(await skusIn(world.retailer, {})).toEqual(['soap', 'tea']);
   });
 
+  it("shows a partner its own tier's price in the product list, and never what the tier above pays", async () => {
+    const { admin, retailer, productIds } = await openWorld();
+    await admin.call(priceRoutes.setTiers, { id: productIds.soap!, retailer: rupees(120) });
+    const priceFor = async (reader: Actor) => (await reader.all(productRoutes.list, { q: 'soap' }))[0]?.basePrice;
+    expect([await priceFor(admin), await priceFor(retailer)]).toEqual([rupees(100), rupees(120)]);
+  });
+
   it('gives exactly the fields that its route lists', async () => {
     const { retailer } = await openWorld();
     const page = await retailer.call(catalogRoutes.list, {});

@@ -130,6 +130,24 @@ it('writes off the odd paise, which staff may not', async () => {
   expect((await tallyOf(distributor)).balanceOf('Balances Written Off')).toBe(-40);
 });
 
+it('reverses a write-off once, and the bill takes the credit that came meanwhile', async () => {
+  const world = await openWorld();
+  const { distributor, retailer } = world;
+  const note = await world.dispatched({ soap: 10 });
+  const bill = { id: note.invoiceId, reason: 'Wrong bill' };
+  await distributor.call(accountRoutes.writeOff, { ...bill, amount: rupees(1_000) });
+  await retailer.receive(note, { soap: 8 }, 'Torn carton');
+  expect(await accountBetween(world).read()).toMatchObject({ outstanding: 0, onAccount: rupees(200) });
+
+  await distributor.call(accountRoutes.reverseWriteOff, bill);
+  expect(await distributor.invoice(note)).toMatchObject({ status: 'Unpaid', balance: rupees(800), writtenOff: 0 });
+  expect(await accountBetween(world).read()).toMatchObject({ outstanding: rupees(800), onAccount: 0 });
+  expect((await tallyOf(distributor)).balanceOf('Balances Written Off')).toBe(0);
+  await expect(distributor.call(accountRoutes.reverseWriteOff, bill)).rejects.toMatchObject({
+    code: 'nothingWrittenOff',
+  });
+});
+
 describe('opening balances', () => {
   it('age from their own dates, and are never sales', async () => {
     const world = await openWorld();

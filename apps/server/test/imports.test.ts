@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { productRoutes } from '@dms/domain/catalog';
 import { importLimits, importRoutes } from '@dms/domain/imports';
+import { incentiveRuleRoutes } from '@dms/domain/incentives';
 import { invoiceRoutes } from '@dms/domain/receivables';
 import { stockRoutes } from '@dms/domain/stock';
 import { zipSync } from 'fflate';
@@ -10,6 +11,7 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { importFile } from '../src/cli/import';
 import { signIn } from '../src/client';
 import { readSettings } from '../src/platform/settings';
+import type { Actor } from './support/actor';
 import { cellsOf, fileAt, imported, previewOf, send, workbookOf } from './support/sheets';
 import { openWorld, rupees, type World } from './support/world';
 
@@ -151,6 +153,21 @@ it("sets tiers' and buyers' prices", async () => {
   expect((await retailer.quote({ soap: 1, tea: 1 })).lines.map(({ price }) => price)).toEqual([rupees(90), rupees(92)]);
 });
 
+it('issues logins to the sales reps in a sheet of partners', async () => {
+  const { admin, url } = await openWorld();
+  const rep = (row: string) => `Name,Type,Territory,User ID\n${row}`;
+  const { passwordSheet = '' } = await imported(admin, 'partners', rep('Asha Kale,Sales Rep,PUNE,asha'));
+  const { user } = await signIn(url, 'asha', /asha,(\w+)/.exec(passwordSheet)![1]!);
+  expect(user).toMatchObject({ name: 'Asha Kale', role: 'salesRep', orgId: admin.orgId, territory: 'Pune' });
+  expect(await previewOf(admin, 'partners', rep('Asha Kale,Salesman,pune,asha'))).toMatchObject(onlyUnchanged(1));
+  for (const [row, column] of [
+    ['Asha Kale,Rep,Nashik,asha', 'Territory'],
+    ['Nobody,Rep,Pune,', 'User ID'],
+    ['Not a rep,Rep,Pune,admin', 'User ID'],
+  ] as const)
+    expect((await previewOf(admin, 'partners', rep(row))).problems[0]).toMatchObject({ column });
+});
+
 it('brings in a network in any order, and gives its passwords once', async () => {
   const world = await openWorld();
   const file = `Party Name,Type,Buys from,State,Area,Mobile,Credit Limit,KYC,User ID
@@ -262,6 +279,17 @@ describe('exports', () => {
         });
       }
     }
+  });
+
+  it('include the inbox and the incentive rules', async () => {
+    const world = await openWorld();
+    const { number } = await world.approvedOrder({ soap: 3 });
+    const slabs = [{ from: rupees(5_000), kind: 'percent' as const, value: 150 }];
+    await world.admin.call(incentiveRuleRoutes.create, { name: 'Reward', orgTypes: ['retailer'], slabs });
+    const csvOf = async (reader: Actor, list: string) =>
+      new TextDecoder().decode(await fileAt(reader, `/exports/lists/${list}?format=csv`));
+    expect(await csvOf(world.retailer, 'notifications')).toContain(`Order ${number} approved`);
+    expect(await csvOf(world.admin, 'incentive-rules')).toContain('Reward,Retailer,2027-04,,"1.5% from ₹5,000.00"');
   });
 
   it('writes money and dates as real cells, and a formula as text', async () => {

@@ -2,8 +2,10 @@ import { productRoutes } from '@dms/domain/catalog';
 import { deliveryRoutes } from '@dms/domain/deliveries';
 import { disputeRoutes } from '@dms/domain/disputes';
 import { documentRoutes } from '@dms/domain/documents';
+import { orderRoutes } from '@dms/domain/orders';
 import { invoiceRoutes } from '@dms/domain/receivables';
 import { returnRoutes, type LineToReturn } from '@dms/domain/returns';
+import { schemeRoutes } from '@dms/domain/schemes';
 import { stockRoutes } from '@dms/domain/stock';
 import { describe, expect, it } from 'vitest';
 import { accountBetween, noticesTitled } from './support/accounts';
@@ -115,10 +117,27 @@ describe('at the door', () => {
     expect((await retailer.call(returnRoutes.returnable, { id: note.invoiceId })).lines).toMatchObject([{ left: 5 }]);
   });
 
-  it('a delivery is taken back whole, with its scheme claim', async () => {
+  it('an order is delivered if any of its notes arrived, and cancelled if the rest is closed after none did', async () => {
     const world = await openWorld();
     const { distributor, retailer } = world;
-    await world.addScheme('soap', { type: 'buyXgetY', minQty: 10, freeQty: 1 });
+    const sendAndTakeBack = async (order: { id: string }) => {
+      const { id } = await distributor.dispatch(order, { soap: 5 });
+      await distributor.call(deliveryRoutes.takeBack, { id, reason: 'Shop closed' });
+    };
+    const [half, none] = [await world.approvedOrder({ soap: 10 }), await world.approvedOrder({ soap: 10 })];
+    await retailer.receive(await distributor.dispatch(half, { soap: 5 }), { soap: 5 });
+    await sendAndTakeBack(half);
+    expect(await retailer.call(orderRoutes.get, { id: half.id })).toMatchObject({ status: 'Delivered' });
+    await sendAndTakeBack(none);
+    expect(await distributor.call(orderRoutes.close, { id: none.id, reason: 'Shut' })).toMatchObject({
+      status: 'Cancelled',
+    });
+  });
+
+  it('a delivery is taken back whole, which cancels its order, its claim and its hold on a budget', async () => {
+    const world = await openWorld();
+    const { distributor, retailer } = world;
+    const scheme = await world.addScheme('soap', { type: 'buyXgetY', minQty: 10, freeQty: 1, budget: rupees(500) });
     const note = await world.dispatched({ soap: 10 });
     expect(await distributor.call(deliveryRoutes.takeBack, { id: note.id, reason: 'Shop closed' })).toMatchObject({
       status: 'TakenBack',
@@ -126,6 +145,8 @@ describe('at the door', () => {
     expect(await retailer.account()).toMatchObject({ exposure: 0 });
     expect(await distributor.stockOf('soap')).toMatchObject({ onHand: 1_000, reserved: 0 });
     expect(await claimsOf(distributor)).toMatchObject([{ amount: 0 }]);
+    expect(await retailer.call(orderRoutes.get, { id: note.orderId })).toMatchObject({ status: 'Cancelled' });
+    expect(await world.admin.call(schemeRoutes.get, { id: scheme.id })).toMatchObject({ budgetUsed: 0 });
     await expect(retailer.receive(note, { soap: 11 })).rejects.toMatchObject({ code: 'alreadyTakenBack' });
   });
 

@@ -180,6 +180,7 @@ export function expectationsFor(scene: Scene): Record<string, Expectation> {
     'GET /invoices': [traders],
     'GET /invoices/:id': [parties, scene.invoice],
     'POST /invoices/:id/payments': [theSeller, at(scene.invoice, money)],
+    'POST /invoices/:id/write-off/reverse': [itsOwner, at(scene.invoice, reason)],
     'POST /invoices/:id/write-off': [itsOwner, at(scene.invoice, { amount: 1, ...reason })],
     'GET /payments': [traders],
     'GET /payments/:id': [parties, at(scene.payment)],

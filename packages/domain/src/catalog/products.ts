@@ -94,7 +94,7 @@ export const productRoutes = {
   list: route({
     method: 'GET',
     path: '/products',
-    summary: 'Products, by name',
+    summary: "Products, by name. A partner is given its tier's price as the base price",
     roles: who.traders,
     input: listQuery({ ...productFilters, active: field.flag.optional() }),
     output: pageOf(product),

@@ -62,12 +62,16 @@ export const rowProblems = {
     'किसी स्तर या ख़रीदार का दाम इस MRP से ज़्यादा हो जाएगा। पहले उसे घटाएँ',
   ),
   notOnSale: (name: string) => phrase(`${name} is not on sale`, `${name} बिक्री में नहीं है`),
-  notAPartnerType: phrase('Write super stockist, distributor or retailer', 'सुपर स्टॉकिस्ट, डिस्ट्रीब्यूटर या रिटेलर लिखें'),
+  notAPartnerType: phrase(
+    'Write super stockist, distributor, retailer or sales rep',
+    'सुपर स्टॉकिस्ट, डिस्ट्रीब्यूटर, रिटेलर या सेल्स प्रतिनिधि लिखें',
+  ),
   notAState: (text: string) => phrase(`${text} is not a state or its code`, `${text} कोई राज्य या उसका कोड नहीं है`),
   changeOnItsPage: phrase(
     "This differs from the record. Change it on the partner's page",
     'यह रिकॉर्ड से अलग है। इसे पार्टनर के पेज पर बदलें',
   ),
+  changeUnderUsers: phrase('This differs from the record. Change it under Users', 'यह रिकॉर्ड से अलग है। इसे यूज़र में बदलें'),
   stockHasMoved: (onHand: number) =>
     phrase(
       `This stock is already in use, with ${onHand} on hand. Correct it with a stock count`,

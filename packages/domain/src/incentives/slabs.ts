@@ -1,4 +1,4 @@
-import { percentOf } from '../core';
+import { formatPercent, formatRupees, percentOf, phrase, type Phrase } from '../core';
 
 export const rewardKinds = ['percent', 'fixed'] as const;
 
@@ -23,4 +23,15 @@ export function rewardFor(slabs: readonly IncentiveSlab[], purchases: number): n
   const slab = slabReached(slabs, purchases);
   if (!slab) return 0;
   return slab.kind === 'percent' ? percentOf(purchases, slab.value) : slab.value;
+}
+
+export const rewardOf = ({ kind, value }: IncentiveSlab) => (kind === 'percent' ? formatPercent : formatRupees)(value);
+
+export function slabsInWords(slabs: readonly IncentiveSlab[]): Phrase {
+  const each = (say: (reward: string, from: string) => string) =>
+    slabs.map((slab) => say(rewardOf(slab), formatRupees(slab.from))).join(' · ');
+  return phrase(
+    each((reward, from) => `${reward} from ${from}`),
+    each((reward, from) => `${from} से ${reward}`),
+  );
 }

@@ -48,12 +48,15 @@ const kycSummary = z.object({
   updatedAt: z.string(),
 });
 
+const addressOnRecord = z.object({ line: z.string(), city: z.string(), pin: z.string() }).nullable();
+
 const kycRecord = kycSummary.extend({
   stateCode: z.string().nullable(),
-  /** The GSTIN that the company holds for the partner. */
+  /** The GSTIN and address that the company holds for the partner. Approval replaces them, and its name. */
   gstin: z.string().nullable(),
+  orgAddress: addressOnRecord,
   businessName: z.string(),
-  address: z.object({ line: z.string(), city: z.string(), pin: z.string() }).nullable(),
+  address: addressOnRecord,
   docs: z.array(kycDocument),
   reason: z.string().nullable(),
   onPaper: z.boolean(),

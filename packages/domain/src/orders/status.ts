@@ -33,6 +33,7 @@ const moves = {
   dispatchRest: { Approved: 'Dispatched', PartlyDispatched: 'Dispatched' },
   close: { PartlyDispatched: 'Dispatched' },
   deliver: { Dispatched: 'Delivered' },
+  takeAllBack: { Dispatched: 'Cancelled' },
 } satisfies Record<string, Partial<Record<OrderStatus, OrderStatus>>>;
 
 export type OrderMove = keyof typeof moves;

@@ -11,6 +11,7 @@ export const entryTypes = [
   'reversal',
   'refund',
   'writeOff',
+  'writeOffReversal',
   /** Money on account set against bills. The account's total does not move, so statements leave it out. */
   'setOff',
 ] as const;
@@ -26,6 +27,7 @@ export const entryNames: Record<EntryType, Phrase> = {
   reversal: phrase('Reversal of receipt', 'रसीद पलटी गई'),
   refund: phrase('Refund', 'पैसा लौटाया'),
   writeOff: phrase('Write-off', 'बट्टे खाते'),
+  writeOffReversal: phrase('Reversal of write-off', 'बट्टा वापस लिया'),
   setOff: phrase('Set against bills', 'बिलों पर लगाया'),
 };
 
@@ -179,6 +181,16 @@ export const accountRoutes = {
     input: z.object({ amount: field.positivePaise, reason: field.reason }),
     output: adjustment,
   }),
+  reverseWriteOff: route({
+    method: 'POST',
+    path: '/invoices/:id/write-off/reverse',
+    summary: 'Make all that was written off a bill owed again',
+    deed: phrase('Reversed a write-off', 'बट्टा वापस लिया'),
+    roles: who.sellers,
+    ownerOnly: true,
+    input: z.object({ reason: field.reason }),
+    output: adjustment,
+  }),
   openingBalance: route({
     method: 'POST',
     path: '/opening-balances',
@@ -192,5 +204,6 @@ export const accountRoutes = {
 };
 
 export const accountRefusals = refusals(409, {
+  nothingWrittenOff: () => phrase('Nothing is written off this bill', 'इस बिल का कुछ भी बट्टे खाते में नहीं है'),
   openingEnteredTwice: (number: string) => phrase(`${number} is already on this account`, `${number} इस खाते में पहले से है`),
 });

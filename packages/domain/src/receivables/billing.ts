@@ -38,6 +38,8 @@ const billingSettings = z.object({
   bank: z.object({ name: z.string(), accountNumber: z.string(), ifsc: z.string() }).nullable(),
   upiId: z.string().nullable(),
   holdOverdueDays: z.int().nullable(),
+  /** Whether it has issued an invoice here. */
+  hasBilled: z.boolean(),
 });
 export type BillingSettings = z.infer<typeof billingSettings>;
 
@@ -49,7 +51,7 @@ export const billingRoutes = {
     roles: who.sellers,
     input: noInput,
     output: billingSettings,
-    topics: ['partners'],
+    topics: ['partners', 'deliveries'],
   }),
   update: route({
     method: 'PATCH',

@@ -6,6 +6,7 @@ export const seriesPrefixes = {
   commercialCredit: 'CCN',
   refund: 'RFD',
   writeOff: 'WO',
+  writeOffReversal: 'WOR',
   setOff: 'ADJ',
 };
 export type Series = 'invoice' | keyof typeof seriesPrefixes;

@@ -5,7 +5,7 @@ import { pickBatches } from '@dms/domain/stock';
 import { useState } from 'react';
 import { replace, useCommand, useCommonText, useFormat, useParams, useRead } from '../../platform';
 import { Actions, Banner, Board, Button, Dialog, Inline, LinesList, Loaded, Stack, Text, type Column } from '../../ui';
-import { BillingGate, useBatchText } from '../receivables';
+import { useBatchText, useBillingGate } from '../receivables';
 import { useText } from './strings';
 import { lineName, useKeepTyped, usePieceCounts } from './usePieceCounts';
 
@@ -68,6 +68,7 @@ function DispatchForm({ id, plan }: { id: string; plan: DispatchPlan }) {
   const [chosen, setChosen] = useState<Record<string, Picked>>({});
   const [editing, setEditing] = useState<Line>();
   const leave = useKeepTyped(isChanged);
+  const billing = useBillingGate();
   const dispatch = useCommand(deliveryRoutes.dispatch, {
     onDone: (note) => leave(() => replace('Delivery', { id: note.id })),
   });
@@ -118,7 +119,7 @@ function DispatchForm({ id, plan }: { id: string; plan: DispatchPlan }) {
         header={
           <Stack>
             <Board label={plan.buyerName} value={plan.number} note={t('dispatchHint')} />
-            <BillingGate />
+            {billing.gate}
             {plan.buyerIsRegistered && sending.length > MAX_E_INVOICE_LINES && (
               <Banner
                 tone="warn"
@@ -153,7 +154,7 @@ function DispatchForm({ id, plan }: { id: string; plan: DispatchPlan }) {
               needsNetwork
               disabled={sending.length === 0}
               loading={dispatch.pending}
-              onPress={() => areValid() && dispatch.run({ id, lines: sending.map(toLine) })}
+              onPress={() => areValid() && billing.ask(() => dispatch.run({ id, lines: sending.map(toLine) }))}
             />
           </Actions>
         }

@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { navigate, useCommand, useCommonText, useFormat } from '../../platform';
 import { Actions, Button, confirm, RecordList, Stack } from '../../ui';
 import { OrderView, useOrderColumns } from '../orders';
-import { BillingGate } from '../receivables';
+import { useBillingGate } from '../receivables';
 import { useText } from './strings';
 import { useLastRun } from './useLastRun';
 
@@ -19,16 +19,20 @@ export default function DeskScreen() {
   const [selected, setSelected] = useState<string[]>([]);
   const [lastRun, keepRun] = useLastRun();
   const command = useCommand(deskRoutes.run);
+  const billing = useBillingGate();
   const count = selected.length;
 
   async function run(upTo: 'approve' | 'dispatch') {
-    const question = { title: t('sendQuestion', { count }), message: t('sendWarning'), action: t('dispatch') };
-    if (upTo === 'dispatch' && !(await confirm(question))) return;
     const answer = await command.run({ orderIds: selected, upTo }, { timeoutMs: RUN_TIMEOUT_MS });
     if (!answer) return;
     keepRun({ at: new Date().toISOString(), upTo, results: answer.results });
     setSelected([]);
     navigate('DeskRun');
+  }
+
+  async function confirmAndSend() {
+    if (await confirm({ title: t('sendQuestion', { count }), message: t('sendWarning'), action: t('dispatch') }))
+      await billing.ask(() => run('dispatch'));
   }
 
   return (
@@ -52,7 +56,7 @@ export default function DeskScreen() {
       empty={{ icon: mdiPrinterPosOutline, title: t('none'), message: t('noneHint') }}
       footer={
         <Stack gap="sm">
-          <BillingGate />
+          {billing.gate}
           <Actions>
             {count === 0 && lastRun && <Button label={t('lastRun')} onPress={() => navigate('DeskRun')} />}
             {count > 0 && (
@@ -64,7 +68,7 @@ export default function DeskScreen() {
               needsNetwork
               disabled={count === 0}
               loading={command.pending}
-              onPress={() => run('dispatch')}
+              onPress={confirmAndSend}
             />
           </Actions>
         </Stack>

@@ -1,8 +1,7 @@
-import { incentiveRuleRoutes, type IncentiveRule } from '@dms/domain/incentives';
+import { incentiveRuleRoutes, slabsInWords, type IncentiveRule } from '@dms/domain/incentives';
 import { useState } from 'react';
 import { useCommand, useCommonText, useFormat, useMe, useRead } from '../../platform';
 import { Button, confirm, Inline, RecordList } from '../../ui';
-import { rewardOf } from './parts';
 import { RuleDialog } from './RuleDialog';
 import { useText } from './strings';
 
@@ -26,6 +25,7 @@ export default function RulesScreen() {
     <>
       <RecordList
         name="incentive-rules"
+        exportAs="incentive-rules"
         route={incentiveRuleRoutes.list}
         columns={[
           { title: common('name'), cell: (rule) => rule.name },
@@ -38,8 +38,7 @@ export default function RulesScreen() {
             title: t('slabs'),
             flex: 2,
             phone: 'below',
-            cell: (rule) =>
-              rule.slabs.map((slab) => t('slab', { reward: rewardOf(slab), from: f.rupees(slab.from) })).join(' · '),
+            cell: (rule) => f.phrase(slabsInWords(rule.slabs)),
           },
           {
             title: '',

@@ -1,8 +1,7 @@
-import { formatPercent, formatRupees } from '@dms/domain/core';
 import {
   incentiveStatusNames,
   nextSlab,
-  type IncentiveSlab,
+  rewardOf,
   type IncentiveStatus,
   type RuleProgress,
 } from '@dms/domain/incentives';
@@ -11,8 +10,6 @@ import { Fact, Meter, Section, Shield } from '../../ui';
 import { useText } from './strings';
 
 const tones = { Earned: 'warn', Approved: 'info', Paid: 'good' } as const;
-
-export const rewardOf = ({ kind, value }: IncentiveSlab) => (kind === 'percent' ? formatPercent : formatRupees)(value);
 
 export function IncentiveShield({ status }: { status: IncentiveStatus }) {
   return <Shield tone={tones[status]} label={useFormat().phrase(incentiveStatusNames[status])} />;

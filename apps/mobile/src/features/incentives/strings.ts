@@ -22,7 +22,6 @@ export const useText = defineStrings('incentives', {
   tiers: ['For', 'किसके लिए'],
   products: ['Only these products', 'केवल ये उत्पाद'],
   slabs: ['Slabs', 'स्लैब'],
-  slab: ['{{reward}} from {{from}}', '{{from}} से {{reward}}'],
   slabFrom: ['Monthly purchases from', 'मासिक ख़रीद कम से कम'],
   rewardKind: ['Reward as', 'इनाम का रूप'],
   percent: ['Percent', 'प्रतिशत'],

@@ -4,7 +4,7 @@ import { useCommand, useCommonText, useMe, useParams, useRead, type ReadState } 
 import { Actions, askReason, Banner, Board, Button, Checkbox, Loaded, Screen, Section, Text } from '../../ui';
 import { UploadViewer } from '../uploads';
 import { KycShield } from './KycShield';
-import { BusinessFacts, DocumentShield } from './parts';
+import { BusinessFacts, ChangesOnApproval, DocumentShield } from './parts';
 import { useText } from './strings';
 
 interface DecisionProps {
@@ -78,7 +78,7 @@ function Review({ latest, query }: { latest: KycRecord; query: ReadState }) {
   const isBehind = opened.status === 'Submitted' && latest.status === 'Submitted' && latest.version !== opened.version;
   if (!isBehind && opened !== latest) setOpened(latest);
 
-  const { status, orgName, businessName, docs, reason } = opened;
+  const { status, orgName, docs, reason } = opened;
   const decides = !staff && status === 'Submitted';
   const rejectedDocIds = docs.map(({ id }) => id).filter((id) => ticked.includes(id));
   const footer = isBehind ? (
@@ -98,7 +98,7 @@ function Review({ latest, query }: { latest: KycRecord; query: ReadState }) {
         note={status === 'Draft' ? t('notSubmitted') : reason}
         aside={<KycShield status={status} />}
       />
-      {decides && businessName !== orgName && <Banner message={t('willRename', { name: businessName })} />}
+      {decides && <ChangesOnApproval record={opened} />}
       <BusinessFacts record={opened} />
       {docs.map((doc) => (
         <Section key={doc.id} title={t(doc.type)} action={<DocumentShield state={doc.state} />}>

@@ -48,7 +48,7 @@ export const useText = defineStrings('kyc', {
   nothingHere: ['No KYC in this status', 'इस स्थिति में कोई KYC नहीं'],
   nothingHereHint: ['You are told when a partner submits one.', 'पार्टनर के जमा करते ही आपको सूचना मिलेगी।'],
   notSubmitted: ['Nothing has been submitted yet', 'अभी कुछ जमा नहीं हुआ है'],
-  willRename: ['Approving renames this partner to {{name}}', 'स्वीकृति पर इस पार्टनर का नाम {{name}} हो जाएगा'],
+  willReplace: ['Approving changes what is on record', 'स्वीकृति से दर्ज विवरण बदल जाएगा'],
   changed: ['This KYC changed after you opened it', 'आपके खोलने के बाद यह KYC बदल गया है'],
   showLatest: ['Show the latest', 'नया देखें'],
   askToReplace: ['Ask for this to be replaced', 'इसे बदलने को कहें'],

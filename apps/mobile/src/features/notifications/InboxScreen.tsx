@@ -28,6 +28,7 @@ export default function InboxScreen() {
   return (
     <RecordList
       name="inbox"
+      exportAs="notifications"
       route={notificationRoutes.list}
       filters={[{ name: 'unread', label: t('unread'), kind: 'toggle' }]}
       header={alerts.permission && alerts.permission !== 'granted' && <PermissionBanner {...alerts} />}

@@ -1,6 +1,6 @@
 import { documentRoutes } from '@dms/domain/documents';
 import { accountRoutes, invoiceRoutes, type InvoiceDetail } from '@dms/domain/receivables';
-import { mdiEraser, mdiKeyboardReturn, mdiNotebookOutline, mdiQrcode, mdiTruckOutline } from '@mdi/js';
+import { mdiEraser, mdiKeyboardReturn, mdiNotebookOutline, mdiQrcode, mdiTruckOutline, mdiUndo } from '@mdi/js';
 import { useState } from 'react';
 import {
   navigate,
@@ -14,6 +14,7 @@ import {
 } from '../../platform';
 import {
   Actions,
+  askReason,
   Banner,
   Board,
   Button,
@@ -69,6 +70,21 @@ function OnAccountOffer({ invoice: { id, number, buyerOrgId, balance, onAccount 
       action={<Button kind="text" needsNetwork label={t('useOnAccount')} onPress={offer} />}
     />
   );
+}
+
+function ReverseWriteOff({ invoice: { id, writtenOff } }: { invoice: InvoiceDetail }) {
+  const t = useText();
+  const f = useFormat();
+  const { send } = useCommand(accountRoutes.reverseWriteOff);
+  const askWhy = () =>
+    askReason({
+      title: t('reverseWriteOff'),
+      message: t('owedAgain', { amount: f.rupees(writtenOff) }),
+      action: t('reverse'),
+      suggestions: [t('enteredByMistake'), t('paidAfterAll')],
+      submit: (reason) => send({ id, reason }),
+    });
+  return <Row title={t('reverseWriteOff')} icon={mdiUndo} onPress={askWhy} />;
 }
 
 function Invoice({ invoice, query }: { invoice: InvoiceDetail; query: ReadState }) {
@@ -128,6 +144,7 @@ function Invoice({ invoice, query }: { invoice: InvoiceDetail; query: ReadState 
                 {isOwner && balance > 0 && (
                   <Row title={t('writeOff')} icon={mdiEraser} onPress={() => setDialog('writeOff')} />
                 )}
+                {isOwner && invoice.writtenOff > 0 && <ReverseWriteOff invoice={invoice} />}
               </Section>
             </Columns>
             <Settlements invoice={invoice} />

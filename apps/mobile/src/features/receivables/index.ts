@@ -9,7 +9,7 @@ import {
 } from '@mdi/js';
 import { defineFeature } from '../../platform';
 
-export { BillingGate } from './BillingGate';
+export { useBillingGate } from './BillingGate';
 export { useBatchText } from './useBatchText';
 export { usePartyColumn } from './usePartyColumn';
 

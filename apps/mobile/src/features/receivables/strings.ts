@@ -82,7 +82,10 @@ export const useText = defineStrings('receivables', {
   refund: ['Refund', 'पैसा लौटाएँ'],
   refundDone: ['Refund recorded', 'लौटाया पैसा दर्ज हुआ'],
   writeOff: ['Write off', 'बट्टे खाते डालें'],
-  writeOffHint: ['The sale and its GST stand. This cannot be undone.', 'बिक्री और GST बने रहेंगे। यह वापस नहीं होगा।'],
+  writeOffHint: ['The sale and its GST stand.', 'बिक्री और GST बने रहेंगे।'],
+  reverseWriteOff: ['Reverse the write-off', 'बट्टा वापस लें'],
+  owedAgain: ['{{amount}} is owed again.', '{{amount}} फिर बकाया हो जाएगा।'],
+  paidAfterAll: ['The buyer is paying after all', 'ख़रीदार अब चुका रहा है'],
   oddPaise: ['Odd paise', 'खुले पैसे'],
   addOpening: ['Add an opening balance', 'पिछला बकाया जोड़ें'],
   oldNumber: ['Bill number', 'बिल नंबर'],
@@ -90,7 +93,6 @@ export const useText = defineStrings('receivables', {
   unpaidPart: ['Unpaid amount', 'बाक़ी राशि'],
   inBuyersFavour: ['This is an advance that the buyer paid', 'यह ख़रीदार का दिया एडवांस है'],
 
-  pay: ['Pay', 'भुगतान करें'],
   payByUpi: ['Pay by UPI', 'UPI से भुगतान करें'],
   openUpi: ['Open a UPI app', 'UPI ऐप खोलें'],
   upiId: ['UPI ID', 'UPI ID'],
@@ -136,5 +138,7 @@ export const useText = defineStrings('receivables', {
     'टैक्स इनवॉइस पर दोनों ज़रूरी हैं, और बना हुआ बिल बाद में नहीं बदलता।',
   ],
   askOwner: ["Ask the business's owner to add it in Billing settings.", 'मालिक से बिलिंग सेटिंग में जोड़ने को कहें।'],
+  saveAndBill: ['Save and bill', 'सहेजें और बिल बनाएँ'],
+  billWithout: ['Bill without it', 'इसके बिना बिल बनाएँ'],
   addNow: ['Add now', 'अभी जोड़ें'],
 });

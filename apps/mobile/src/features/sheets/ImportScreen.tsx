@@ -63,6 +63,7 @@ export default function ImportScreen() {
     );
   return (
     <Screen
+      title={t('importOf', { kind: t(kind) })}
       width="form"
       footer={
         <Actions>

@@ -12,8 +12,8 @@ export const useText = defineStrings('sheets', {
   pricesHint: ["A price for each tier, or one buyer's own price.", 'हर स्तर का दाम, या किसी ख़रीदार का अपना दाम।'],
   partners: ['Partners', 'पार्टनर'],
   partnersHint: [
-    'Name, type, seller and state. Each row with a user ID or e-mail gets a login.',
-    'नाम, प्रकार, विक्रेता और राज्य। यूज़र आईडी या ई-मेल वाली हर पंक्ति को लॉगिन मिलता है।',
+    'Name, type, seller and state. Each row with a user ID or e-mail gets a login. A row of the type "Sales rep" needs a user ID, and takes a territory.',
+    'नाम, प्रकार, विक्रेता और राज्य। यूज़र आईडी या ई-मेल वाली हर पंक्ति को लॉगिन मिलता है। "सेल्स प्रतिनिधि" प्रकार की पंक्ति में यूज़र आईडी और इलाक़ा लिखें।',
   ],
   stock: ['Opening stock', 'शुरुआती स्टॉक'],
   stockHint: [

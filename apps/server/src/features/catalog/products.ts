@@ -3,7 +3,7 @@ import { found, partnerTypes, type Input } from '@dms/domain/core';
 import { taxRateOn } from '@dms/domain/pricing';
 import type { Reader } from '../../platform/commands';
 import { anyOf, prepared, type Db, type Row } from '../../platform/database';
-import { currentRange, inGroups } from './range';
+import { currentRange, inGroups, tierPriceOf } from './range';
 
 export type ProductRow = Row<'products'>;
 
@@ -32,12 +32,17 @@ export async function getPricedProduct({ db, today }: Reader, { id }: { id: stri
   return { ...product, tierPrices: Object.fromEntries(prices.map(({ audience, price }) => [audience, price])) };
 }
 
-export async function listProducts({ db, today }: Reader, input: Input<typeof productRoutes.list>) {
+export async function listProducts({ db, today, caller }: Reader, input: Input<typeof productRoutes.list>) {
   const page = (await currentRange(db)).page(
     input,
     (product) => inGroups(product, input) && product.active === (input.active ?? product.active),
   );
-  return { ...page, items: page.items.map((product) => asOf(today, product)) };
+  // The base price may be what a tier further up pays, so a partner sees its own tier's in its place.
+  const items = page.items.map((product) => ({
+    ...asOf(today, product),
+    basePrice: tierPriceOf(product, caller.orgType),
+  }));
+  return { ...page, items };
 }
 
 export async function listGroups({ db }: Reader) {

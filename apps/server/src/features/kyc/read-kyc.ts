@@ -18,7 +18,7 @@ export async function getKyc({ db }: Reader, { orgId }: { orgId: string }): Prom
     version: 0,
     updatedAt: createdAt,
   };
-  return { ...record, orgId, orgName: name, orgType: type, status: kycStatus, stateCode, gstin };
+  return { ...record, orgId, orgName: name, orgType: type, status: kycStatus, stateCode, gstin, orgAddress: address };
 }
 
 export async function getOwnKyc(reader: Reader): Promise<KycRecord> {

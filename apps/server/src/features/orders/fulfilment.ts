@@ -1,7 +1,9 @@
 import type { ProductQty } from '@dms/domain/core';
 import { canMove, nextStatus, orderRefusals } from '@dms/domain/orders';
 import type { Command } from '../../platform/commands';
+import { prepared } from '../../platform/database';
 import { announce } from '../access';
+import { freeBudgets } from './free-budgets';
 import { moveOrder, piecesToSend, saveOrder, type LockedOrder, type OrderLine } from './order';
 
 // Deliveries send their own notices, which open the note instead of the order.
@@ -38,12 +40,21 @@ export async function recordDispatch(
 
 const isComplete = (order: LockedOrder) => order.notesInTransit === 0 && canMove(order.status, 'deliver');
 
-export const deliverIfComplete = async (tx: Command, order: LockedOrder): Promise<LockedOrder> =>
-  isComplete(order) ? moveOrder(tx, order, 'deliver', undefined, quietly) : order;
+const aNoteThatArrived = prepared((db, { id }: { id: string }) =>
+  db.selectFrom('deliveryNotes').select('id').where('orderId', '=', id).where('status', '!=', 'TakenBack').limit(1),
+);
+
+/** An order of which every note was taken back delivered nothing, and ends as cancelled. */
+export async function finishIfComplete(tx: Command, order: LockedOrder): Promise<LockedOrder> {
+  if (!isComplete(order)) return order;
+  const [arrived] = await aNoteThatArrived(tx.db, order);
+  const finished = await moveOrder(tx, order, arrived ? 'deliver' : 'takeAllBack', undefined, quietly);
+  return arrived ? finished : freeBudgets(tx, finished, (line) => line.budgetHeld);
+}
 
 /** One of the order's notes has arrived. */
 export async function recordArrival(tx: Command, order: LockedOrder): Promise<void> {
   const after = { ...order, notesInTransit: order.notesInTransit - 1 };
-  await (isComplete(after) ? deliverIfComplete(tx, after) : saveOrder(tx, after));
+  await (isComplete(after) ? finishIfComplete(tx, after) : saveOrder(tx, after));
   announce(tx, 'orders', order.parties);
 }

@@ -1,5 +1,5 @@
 import { formatRupees, phrase, type Input } from '@dms/domain/core';
-import { paymentRefusals, spread, type accountRoutes } from '@dms/domain/receivables';
+import { accountRefusals, paymentRefusals, spread, type accountRoutes } from '@dms/domain/receivables';
 import type { Command } from '../../platform/commands';
 import type { Row } from '../../platform/database';
 import { newId } from '../../platform/ids';
@@ -10,6 +10,7 @@ import { allocate, payBills, shareAmongBills, totalOf } from './bills';
 import { nextNumber } from './documents';
 import { findInvoice } from './invoices';
 import { refuseFuture } from './record-payment';
+import { spareCreditFor } from './spare-credit';
 
 type Adjustment = Row<'accountAdjustments'>;
 
@@ -112,11 +113,15 @@ export async function refund(tx: Command, { buyerOrgId, ...details }: Input<type
   return entry;
 }
 
-export async function writeOff(tx: Command, { id, amount, reason }: Input<typeof accountRoutes.writeOff>) {
+async function lockOwnBill(tx: Command, id: string) {
   const trade = await findInvoice(tx.db, id);
   allowOnly(actsAs(tx.caller, trade.sellerOrgId));
   const parties = await lockParties(tx, trade, 'buyer');
-  const { balance, writtenOff } = await findInvoice(tx.db, id);
+  return { parties, ...(await findInvoice(tx.db, id)) };
+}
+
+export async function writeOff(tx: Command, { id, amount, reason }: Input<typeof accountRoutes.writeOff>) {
+  const { parties, balance, writtenOff } = await lockOwnBill(tx, id);
   if (amount > balance) throw paymentRefusals.moreThanDue(balance).at('amount');
   const entry = await postAdjustment(
     tx,
@@ -126,5 +131,21 @@ export async function writeOff(tx: Command, { id, amount, reason }: Input<typeof
   );
   await tx.db.updateRows('invoices', ['id'], [{ id, balance: balance - amount, writtenOff: writtenOff + amount }]);
   allocate(tx, entry.id, [{ invoiceId: id, source: 'writeOff', sourceId: entry.id, amount }]);
+  return entry;
+}
+
+export async function reverseWriteOff(tx: Command, { id, reason }: Input<typeof accountRoutes.reverseWriteOff>) {
+  const { parties, balance, writtenOff: amount } = await lockOwnBill(tx, id);
+  if (amount === 0) throw accountRefusals.nothingWrittenOff();
+  const credit = await spareCreditFor(tx, [{ id, reopened: amount }]);
+  const entry = await postAdjustment(
+    tx,
+    parties,
+    { type: 'writeOffReversal', amount, reference: reason },
+    { outstanding: amount - credit.total, onAccount: -credit.total },
+  );
+  await tx.db.updateRows('invoices', ['id'], [{ id, balance: balance + amount - credit.total, writtenOff: 0 }]);
+  allocate(tx, entry.id, [{ invoiceId: id, source: 'writeOff', sourceId: entry.id, amount: -amount }]);
+  await credit.take(entry.id);
   return entry;
 }

@@ -5,7 +5,11 @@ import { billingRefusals, type billingRoutes, type BillingSettings } from '@dms/
 import type { Command, Reader } from '../../platform/commands';
 import { findOrg } from '../access';
 
-export const getBillingSettings = ({ db, caller }: Reader): Promise<BillingSettings> => findOrg(db, caller.orgId);
+export async function getBillingSettings({ db, caller: { orgId } }: Reader): Promise<BillingSettings> {
+  const counters = db.selectFrom('documentCounters').select('last').where('orgId', '=', orgId);
+  const billed = await counters.where('series', '=', 'invoice').executeTakeFirst();
+  return { ...(await findOrg(db, orgId)), hasBilled: billed !== undefined };
+}
 
 export async function updateBillingSettings(tx: Command, changes: Input<typeof billingRoutes.update>) {
   const id = tx.caller.orgId;

@@ -52,9 +52,10 @@ export const receivableChecks = [
   sumsAgree(
     'Each refund, write-off and set-off equals the sum of its parts',
     'id',
-    'select id, amount from "accountAdjustments"',
+    `select id, case when type = 'writeOffReversal' then -amount else amount end as amount from "accountAdjustments"`,
     `select "refundId" as id, amount from "refundParts"
-     union all select "entryId", amount from allocations where "entryId" in (select id from "accountAdjustments")`,
+     union all select "entryId", l.amount from allocations l join "accountAdjustments" a on a.id = l."entryId"
+     where a.type = 'setOff' or l.source = 'writeOff'`,
   ),
   sumsAgree(
     "A bill's written-off amount equals its write-offs",
@@ -66,9 +67,10 @@ export const receivableChecks = [
     'Each receipt, reversal, refund and write-off is on the statement',
     'id',
     `select id, -amount as amount from payments where id not in (select id from reversals)
-     union all select id, amount from "accountAdjustments" where type = 'refund'
+     union all select id, amount from "accountAdjustments" where type in ('refund', 'writeOffReversal')
      union all select id, -amount from "accountAdjustments" where type = 'writeOff'`,
-    `select "refId" as id, amount from "accountEntries" where type in ('payment', 'reversal', 'refund', 'writeOff')`,
+    `select "refId" as id, amount from "accountEntries"
+     where type in ('payment', 'reversal', 'refund', 'writeOff', 'writeOffReversal')`,
   ),
   never(
     'A confirmed report, and no other, has a receipt of its amount',

@@ -6,7 +6,7 @@ import {
   paymentRoutes,
 } from '@dms/domain/receivables';
 import { command, query, type Feature } from '../../platform/commands';
-import { refund, setOff, writeOff } from './adjustments';
+import { refund, reverseWriteOff, setOff, writeOff } from './adjustments';
 import { getBillingSettings, updateBillingSettings } from './billing-settings';
 import { receivableChecks } from './checks';
 import { receivableExports } from './exports';
@@ -63,6 +63,7 @@ export const receivables: Feature = {
     command(accountRoutes.setOff, setOff),
     command(accountRoutes.refund, refund),
     command(accountRoutes.writeOff, writeOff),
+    command(accountRoutes.reverseWriteOff, reverseWriteOff),
     command(accountRoutes.openingBalance, enterOpeningBalance),
     query(billingRoutes.get, getBillingSettings),
     command(billingRoutes.update, updateBillingSettings),

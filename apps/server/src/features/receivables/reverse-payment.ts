@@ -1,59 +1,38 @@
 import { formatRupees, found, phrase } from '@dms/domain/core';
-import { paymentRefusals, spread, type Payment } from '@dms/domain/receivables';
+import { paymentRefusals, type Payment } from '@dms/domain/receivables';
 import type { Command } from '../../platform/commands';
-import { anyOf } from '../../platform/database';
 import { newId } from '../../platform/ids';
 import { actsAs, allowOnly, lockParties } from '../access';
 import { notify } from '../notifications';
 import { postToAccount } from './account';
-import { allocate, totalOf } from './bills';
+import { allocate } from './bills';
 import { billWithoutLines } from './opening-balances';
 import { billsSettledBy, refundedOf } from './read-payments';
+import { spareCreditFor } from './spare-credit';
 
 /** Takes a payment off its bills. Credit that a paid bill could not take comes back to it, and is given as `creditTaken`. */
 async function reopenBills(tx: Command, sourceId: string, entryId: string) {
   const bills = await billsSettledBy(tx.db, sourceId);
-  const spareCredit = await tx.db
-    .selectFrom('creditNotes')
-    .select(['id', 'invoiceId', 'unapplied'])
-    .where(
-      anyOf(
-        'invoiceId',
-        bills.map(({ id }) => id),
-      ),
-    )
-    .orderBy('id')
-    .execute();
-  const moves = bills.map((bill) => {
-    const own = spareCredit.filter(({ invoiceId }) => invoiceId === bill.id);
-    return { ...bill, credits: spread(bill.settled, own, ({ unapplied }) => unapplied) };
-  });
-  for (const { id: invoiceId, settled, credits } of moves)
-    allocate(tx, entryId, [
-      { invoiceId, source: 'payment', sourceId, amount: -settled },
-      ...credits.map(({ place, part }) => ({
-        invoiceId,
-        source: 'creditNote' as const,
-        sourceId: place.id,
-        amount: part,
-      })),
-    ]);
-  const taken = moves.flatMap(({ credits }) => credits);
-  await tx.db.updateRows(
-    'creditNotes',
-    ['id'],
-    taken.map(({ place: { id, unapplied }, part }) => ({ id, unapplied: unapplied - part })),
+  const credit = await spareCreditFor(
+    tx,
+    bills.map(({ id, settled }) => ({ id, reopened: settled })),
   );
+  allocate(
+    tx,
+    entryId,
+    bills.map(({ id, settled }) => ({ invoiceId: id, source: 'payment', sourceId, amount: -settled })),
+  );
+  await credit.take(entryId);
   await tx.db.updateRows(
     'invoices',
     ['id'],
-    moves.map(({ id, paid, balance, settled, credits }) => ({
+    bills.map(({ id, paid, balance, settled }) => ({
       id,
       paid: paid - settled,
-      balance: balance + settled - totalOf(credits),
+      balance: balance + settled - credit.on(id),
     })),
   );
-  return { creditTaken: totalOf(taken) };
+  return { creditTaken: credit.total };
 }
 
 export async function reversePayment(tx: Command, { id, reason }: { id: string; reason: string }): Promise<Payment> {

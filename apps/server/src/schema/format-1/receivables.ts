@@ -201,7 +201,7 @@ export const receivableTables = {
   ),
   accountAdjustments: table({
     id: text,
-    type: oneOf<'refund' | 'writeOff' | 'setOff'>(),
+    type: oneOf<'refund' | 'writeOff' | 'writeOffReversal' | 'setOff'>(),
     number: text,
     ...trade,
     ...paid,

@@ -27,6 +27,7 @@ const voucherTypes: Record<EntryType, Record<Book, string>> = {
   refund: { sales: 'Payment', purchases: 'Receipt' },
   opening: { sales: 'Journal', purchases: 'Journal' },
   writeOff: { sales: 'Journal', purchases: 'Journal' },
+  writeOffReversal: { sales: 'Journal', purchases: 'Journal' },
   setOff: { sales: 'Journal', purchases: 'Journal' },
 };
 
@@ -44,7 +45,8 @@ const leg = (name: string, sign: number, paise: number) => ({
 /** The other side of a voucher that has no goods. */
 export function counterLedger({ entry, book, document, payment }: Posting): Ledger {
   if (entry.type === 'opening') return ledgers.opening;
-  if (entry.type === 'writeOff') return book === 'sales' ? ledgers.writeOff : ledgers.writeBack;
+  if (entry.type === 'writeOff' || entry.type === 'writeOffReversal')
+    return book === 'sales' ? ledgers.writeOff : ledgers.writeBack;
   if (document) return book === 'sales' ? ledgers.claimsAllowed : ledgers.claimsReceived;
   return payment?.mode === 'cash' ? ledgers.cash : ledgers.bank;
 }

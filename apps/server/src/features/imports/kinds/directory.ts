@@ -1,4 +1,4 @@
-import { orgTypeNames } from '@dms/domain/accounts';
+import { orgTypeNames, roleNames } from '@dms/domain/accounts';
 import { partnerTypes, type PartnerType, type Phrase } from '@dms/domain/core';
 import { nameKeyOf, rowProblems, Unreadable } from '@dms/domain/imports';
 import type { Reader } from '../../../platform/commands';
@@ -19,6 +19,10 @@ const tiers = new Map(
 );
 
 export const tierNamed = (text: string): PartnerType | undefined => tiers.get(squeezed(text));
+
+const repNames = new Set([...spellings(roleNames.salesRep), 'rep', 'salesman', 'sales officer', 'so'].map(squeezed));
+
+export const namesARep = (text: string): boolean => repNames.has(squeezed(text));
 
 /** Partners by whatever a sheet may call them: name, GSTIN, phone, user ID or record ID. */
 export class Directory {

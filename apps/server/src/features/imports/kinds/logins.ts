@@ -1,5 +1,5 @@
 import { userRefusals } from '@dms/domain/accounts';
-import { phrase, type PartnerType } from '@dms/domain/core';
+import { phrase, type Role } from '@dms/domain/core';
 import { importRefusals } from '@dms/domain/imports';
 import type { Command } from '../../../platform/commands';
 import { anyOf, type Db } from '../../../platform/database';
@@ -10,7 +10,10 @@ import type { ReportProgress } from '../progress';
 import type { Entry, Review } from '../review';
 
 interface NewLogin {
-  org: { id: string; type: PartnerType; name: string };
+  org: { id: string; name: string };
+  role: Role;
+  /** A rep's. */
+  territory: string | null;
   name: string;
   login: string;
   email: string | null;
@@ -32,36 +35,38 @@ export class Logins {
   private constructor(
     private readonly review: Review<'partners'>,
     /** User IDs and e-mails share one space, since either signs in. */
-    private readonly orgIds: Map<string, string>,
+    private readonly users: Map<string, { orgId: string; role: Role; territory: string | null }>,
   ) {}
 
   static async load(db: Db, review: Review<'partners'>): Promise<Logins> {
-    const users = await db.selectFrom('users').select(['orgId', 'login', 'email']).execute();
+    const users = await db.selectFrom('users').select(['orgId', 'role', 'territory', 'login', 'email']).execute();
     return new Logins(
       review,
       new Map(
-        users.flatMap(({ orgId, login, email }) => [
-          [login, orgId],
-          [email ?? login, orgId],
+        users.flatMap(({ login, email, ...user }) => [
+          [login, user],
+          [email ?? login, user],
         ]),
       ),
     );
   }
 
-  orgIdOf({ values: { login, email } }: Entry<'partners'>): string | undefined {
-    return this.orgIds.get(login ?? email ?? '');
+  userOf({ values: { login, email } }: Entry<'partners'>) {
+    return this.users.get(login ?? email ?? '');
   }
 
   /** Whether the row gets a new login. It is refused if someone else signs in with its names. */
-  ask(entry: Entry<'partners'>, org: NewLogin['org']): boolean {
+  ask(entry: Entry<'partners'>, org: NewLogin['org'], role: Role, territory: string | null = null): boolean {
     const { person, email = null, login = email } = entry.values;
-    if (!login || this.orgIds.get(login) === org.id) return false;
+    const name = person ?? entry.values.name ?? org.name;
+    const user = this.userOf(entry);
+    if (!login || (user?.orgId === org.id && user.role === role)) return false;
     for (const field of ['login', 'email'] as const) {
-      const name = entry.values[field];
-      if (name && this.orgIds.has(name)) this.review.refuse(entry, field, userRefusals.loginTaken().sentence);
-      else if (name) this.review.isFirstWith(entry, field, name, 'sign-in');
+      const typed = entry.values[field];
+      if (typed && this.users.has(typed)) this.review.refuse(entry, field, userRefusals.loginTaken().sentence);
+      else if (typed) this.review.isFirstWith(entry, field, typed, 'sign-in');
     }
-    this.wanted.push({ org, name: person ?? org.name, login, email, password: '', passwordHash: '' });
+    this.wanted.push({ org, role, territory, name, login, email, password: '', passwordHash: '' });
     return true;
   }
 
@@ -86,10 +91,11 @@ export class Logins {
     const issued = { mustChangePassword: true, staff: false, active: true, createdAt };
     await db.insertRows(
       'users',
-      this.wanted.map(({ org, name, login, email, passwordHash }) => ({
+      this.wanted.map(({ org, role, territory, name, login, email, passwordHash }) => ({
         id: newId(),
         orgId: org.id,
-        role: org.type,
+        role,
+        territory,
         name,
         login,
         email,

@@ -20,6 +20,13 @@ function stateCodeOf(text: string): string | undefined {
 const kept = <Stored extends string | null>(stored: Stored, given: string | undefined) =>
   given === undefined || given === tidy(stored ?? '') ? stored : given;
 
+/** Reps find their shops by the territory's name, so "pune" takes the spelling of a "Pune" in use. */
+export function territoryAsSpelt(territories: Map<string, string>, typed: string): string {
+  const spelt = territories.get(nameKeyOf(typed)) ?? typed;
+  territories.set(nameKeyOf(typed), spelt);
+  return spelt;
+}
+
 /** A row's details over those on record. A blank cell leaves its field alone. */
 export function detailsOver(
   org: OrgRow,
@@ -47,8 +54,6 @@ export function detailsOver(
       address = parts as Address;
   } else if (parts.line ?? parts.city ?? parts.pin) review.notes.add(importNotes.partAddresses);
 
-  // Reps find their shops by the territory's name, so "pune" takes the spelling of a "Pune" in use.
-  if (territory && !territories.has(nameKeyOf(territory))) territories.set(nameKeyOf(territory), territory);
   const isSameTerritory = !territory || nameKeyOf(territory) === nameKeyOf(org.territory ?? '');
   return {
     ...org,
@@ -57,6 +62,6 @@ export function detailsOver(
     gstin,
     address,
     phone: kept(org.phone, phone),
-    territory: isSameTerritory ? org.territory : (territories.get(nameKeyOf(territory)) ?? territory),
+    territory: isSameTerritory ? org.territory : territoryAsSpelt(territories, territory),
   };
 }

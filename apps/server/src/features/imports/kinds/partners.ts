@@ -1,14 +1,15 @@
 import { DEFAULT_CREDIT_DAYS } from '@dms/domain/accounts';
-import { partnerTypes, sellerTypeOf, type PartnerType } from '@dms/domain/core';
+import { found, partnerTypes, sellerTypeOf, type PartnerType } from '@dms/domain/core';
 import { importNotes, importRefusals, nameKeyOf, rowProblems, Unreadable } from '@dms/domain/imports';
 import type { Db } from '../../../platform/database';
 import { newId } from '../../../platform/ids';
 import type { OrgRow } from '../../access';
 import { groupBy, setCreditTerms } from '../../receivables';
 import type { Entry, Planner } from '../review';
-import { Directory, tierNamed } from './directory';
+import { Directory, namesARep, tierNamed } from './directory';
 import { Logins } from './logins';
-import { detailsOver } from './partner-details';
+import { detailsOver, territoryAsSpelt } from './partner-details';
+import { planRep } from './reps';
 
 const editable = ['name', 'gstin', 'address', 'phone', 'territory'] as const;
 
@@ -39,7 +40,7 @@ export const planPartners: Planner<'partners'> = async (reader, review) => {
   const { db, now } = reader;
   const directory = await Directory.load(reader);
   const onRecord = new Map(directory.all.map((org) => [org.id, org]));
-  const company = directory.all.find(({ type }) => type === 'company');
+  const company = found(directory.all.find(({ type }) => type === 'company'));
   const accounts = new Map(
     (await db.selectFrom('tradeAccounts').selectAll().execute()).map((account) => [
       `${account.sellerOrgId} ${account.buyerOrgId}`,
@@ -50,10 +51,12 @@ export const planPartners: Planner<'partners'> = async (reader, review) => {
   const logins = await Logins.load(db, review);
 
   const rows: Row[] = [];
+  const reps: Entry<'partners'>[] = [];
   for await (const entry of review.entries()) {
     if (!review.need(entry, 'name', 'type')) continue;
     const type = tierNamed(entry.values.type);
     if (type) rows.push({ entry, type, name: entry.values.name });
+    else if (namesARep(entry.values.type)) reps.push(entry);
     else review.refuse(entry, 'type', rowProblems.notAPartnerType);
   }
   const namesakesOf = groupBy(rows, ({ name }) => nameKeyOf(name));
@@ -89,7 +92,7 @@ export const planPartners: Planner<'partners'> = async (reader, review) => {
   for (const row of partnerTypes.flatMap((tier) => rows.filter(({ type }) => type === tier))) {
     const { entry, type, name } = row;
     const { id, phone, kycVerified, login } = entry.values;
-    const holder = onRecord.get(logins.orgIdOf(entry) ?? '');
+    const holder = onRecord.get(logins.userOf(entry)?.orgId ?? '');
     const known = id ? onRecord.get(id) : holder && nameKeyOf(holder.name) === nameKeyOf(name) ? holder : undefined;
     const seller = sellerOf(row, known);
     if (!seller) continue;
@@ -130,7 +133,7 @@ export const planPartners: Planner<'partners'> = async (reader, review) => {
       entry.values;
     const hasNewTerms = creditLimit !== account?.creditLimit || creditDays !== account.creditDays;
     const hasNewDetails = before && editable.some((field) => after[field] !== before[field]);
-    const hasNewLogin = logins.ask(entry, { ...after, type });
+    const hasNewLogin = logins.ask(entry, after, type);
     if (!before) directory.add(after, login);
     if (review.refusedRows.has(entry.number)) continue;
 
@@ -139,6 +142,10 @@ export const planPartners: Planner<'partners'> = async (reader, review) => {
       changed.push({ id: after.id, ...Object.fromEntries(editable.map((field) => [field, after[field]])) });
     if (hasNewTerms) terms.push({ sellerOrgId: seller.id, buyerOrgId: after.id, creditLimit, creditDays });
     review.settle(entry, !before ? 'created' : hasNewDetails || hasNewTerms || hasNewLogin ? 'changed' : 'unchanged');
+  }
+  for (const entry of reps) {
+    const { territory } = entry.values;
+    planRep(review, logins, entry, company, territory && territoryAsSpelt(territories, territory));
   }
   if (logins.wanted.length > 0) review.notes.add(importNotes.logins(logins.wanted.length));
 
