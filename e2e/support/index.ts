@@ -1,23 +1,15 @@
 import { fileURLToPath } from 'node:url';
 import { AxeBuilder } from '@axe-core/playwright';
-import { sessionRoutes } from '@dms/domain/accounts';
-import type { Language } from '@dms/domain/core';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import type { Actor } from '../../apps/server/test/support/actor';
 import { Network } from '../../apps/server/test/support/network';
 import { startRealServer, type RealServer } from './server';
+import { newWindow, onCrash, type WindowOptions } from './window';
 
 export { PASSWORD, rupees } from '../../apps/server/test/support/network';
 export { expect };
 
 const root = fileURLToPath(new URL('../..', import.meta.url));
-const viewports = { phone: { width: 360, height: 740 }, desk: { width: 1440, height: 900 } };
-
-interface WindowOptions {
-  on?: keyof typeof viewports;
-  dark?: boolean;
-  language?: Language;
-}
 
 interface Fixtures {
   /** Overrides the server's environment: `test.use({ settings })`. */
@@ -39,31 +31,10 @@ export const test = base.extend<Fixtures>({
   open: async ({ browser, server }, provide) => {
     const contexts: BrowserContext[] = [];
     const faults: string[] = [];
-    await provide(async (actor, path = '/', { on = 'phone', dark, language = 'en' } = {}) => {
-      const session = actor && {
-        token: actor.token,
-        'device/user': JSON.stringify(await actor.call(sessionRoutes.me, {})),
-        'device/draftsOwner': actor.userId,
-      };
-      const localStorage = Object.entries({ ...session, 'device/language': language }).map(([name, value]) => ({
-        name,
-        value: String(value),
-      }));
-      const context = await browser.newContext({
-        baseURL: server.url,
-        viewport: viewports[on],
-        colorScheme: dark ? 'dark' : 'light',
-        storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
-      });
-      contexts.push(context);
-      const page = await context.newPage();
-      page.on('pageerror', (error) => faults.push(error.stack ?? error.message));
-      // React reports a screen that crashed here, since the app catches it.
-      page.on(
-        'console',
-        (message) =>
-          /(Type|Reference|Range)Error|Content Security Policy/.test(message.text()) && faults.push(message.text()),
-      );
+    await provide(async (actor, path = '/', options) => {
+      const page = await newWindow(browser, server.url, actor, options);
+      contexts.push(page.context());
+      onCrash(page, (fault) => faults.push(fault));
       await page.goto(path);
       return page;
     });

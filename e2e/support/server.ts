@@ -10,7 +10,11 @@ import { firstRunSettings } from '../../apps/server/test/support/network';
 const BUNDLE = 'dist/main.js';
 
 /** Runs the checkout's server as its own process, on a free loopback port and an empty folder. */
-export async function startRealServer(root: string, settings: Record<string, string> = {}) {
+export async function startRealServer(
+  root: string,
+  settings: Record<string, string> = {},
+  command: 'serve' | 'demo' = 'serve',
+) {
   const dataDir = await mkdtemp(join(tmpdir(), 'dms-screens-'));
   const env = {
     ...process.env,
@@ -24,7 +28,7 @@ export async function startRealServer(root: string, settings: Record<string, str
     DMS_WEB_DIR: process.env.DMS_WEB_DIR ?? join(root, 'apps/mobile/dist/web'),
     ...settings,
   };
-  const server = spawn(process.execPath, [BUNDLE, 'serve'], {
+  const server = spawn(process.execPath, [BUNDLE, command], {
     cwd: root,
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -50,7 +54,8 @@ export async function startRealServer(root: string, settings: Record<string, str
     /** Stops the server, and fails unless stock and money add up. */
     async finish() {
       await stop();
-      await promisify(execFile)(process.execPath, [BUNDLE, 'verify'], { cwd: root, env })
+      const DMS_DATA_DIR = command === 'demo' ? join(dataDir, 'demo') : dataDir;
+      await promisify(execFile)(process.execPath, [BUNDLE, 'verify'], { cwd: root, env: { ...env, DMS_DATA_DIR } })
         .catch(({ stdout, stderr }) => Promise.reject(new Error(`The books do not add up\n${stdout}${stderr}`)))
         .finally(() => rm(dataDir, { recursive: true }));
     },

@@ -13,7 +13,11 @@ export default function MoreScreen() {
   const { groups } = useScreenMap();
   return (
     <Screen width="form">
-      <Board label={common(me.role)} value={<Text variant="title">{me.org.name}</Text>} note={me.name} />
+      <Board
+        label={common(me.role)}
+        value={<Text variant="title">{me.org.name}</Text>}
+        note={me.name !== me.org.name && me.name}
+      />
       {groups.map(({ group, screens }) => (
         <Section key={group} title={groupName(group)} flush>
           {screens.map(({ name, title, icon }) => (

@@ -1,8 +1,22 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { inLanguage, useCommonText, useLanguage, useMe } from '../platform';
-import { Icon, Inline, Logo, OnBoardContext, pressOnBoard, radius, space, Stack, TARGET, Text, useColors } from '../ui';
+import {
+  Icon,
+  Inline,
+  Logo,
+  OnBoardContext,
+  pressOnBoard,
+  radius,
+  space,
+  Stack,
+  TARGET,
+  Text,
+  textScale,
+  useColors,
+} from '../ui';
 import { openSection } from './linking';
 import { isOnRail, useScreenMap, type AppScreen } from './screenMap';
 import { useGroupText } from './strings';
@@ -10,6 +24,11 @@ import { useGroupText } from './strings';
 function RailLink({ screen, selected }: { screen: AppScreen; selected: boolean }) {
   const colors = useColors();
   const language = useLanguage();
+  const ref = useRef<View>(null);
+  // The rail is longer than most windows.
+  useEffect(() => {
+    if (selected && Platform.OS === 'web') (ref.current as unknown as Element).scrollIntoView({ block: 'nearest' });
+  }, [selected]);
   return (
     <TouchableRipple
       role="link"
@@ -18,7 +37,7 @@ function RailLink({ screen, selected }: { screen: AppScreen; selected: boolean }
       rippleColor={pressOnBoard}
       onPress={() => openSection(screen.name)}
     >
-      <View style={[styles.link, selected && { backgroundColor: pressOnBoard }]}>
+      <View ref={ref} style={[styles.link, selected && { backgroundColor: pressOnBoard }]}>
         <View style={[styles.mark, selected && { backgroundColor: colors.action }]}>
           <Icon path={screen.icon} size={20} tone={selected ? 'onAction' : 'onBoardMuted'} />
         </View>
@@ -68,7 +87,7 @@ export function Rail({ trail }: { trail: string[] }) {
 }
 
 const styles = StyleSheet.create({
-  rail: { width: 236, borderRightWidth: 1, borderColor: pressOnBoard },
+  rail: { width: 236 * textScale, borderRightWidth: 1, borderColor: pressOnBoard },
   owner: { paddingHorizontal: space.md, paddingVertical: space.sm, minHeight: 56 },
   links: { paddingTop: space.sm, paddingBottom: space.xl },
   link: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: TARGET, paddingHorizontal: space.lg },

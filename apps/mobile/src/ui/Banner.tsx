@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { toneIcons } from './Shield';
 import { OnBoardContext, Text } from './Text';
-import { radius, space, tint, useColors, type Tone } from './theme';
+import { radius, space, textScale, tint, useColors, type Tone } from './theme';
 
 const icons = { ...toneIcons, info: mdiInformationOutline, muted: mdiInformationOutline, warn: mdiAlertOutline };
 
@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 190,
+    flexBasis: 190 * textScale,
     paddingVertical: space.md,
   },
   words: { flex: 1, gap: 2 },

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { OnBoardContext, Text, Words } from './Text';
+import { OnBoardContext, Words } from './Text';
 import { radius, space, useColors } from './theme';
 
 interface Props {
   label?: string;
   value?: ReactNode;
   note?: ReactNode;
-  /** Beside the label, such as a shield. The figure keeps the whole width, so that it does not wrap. */
+  /** Beside the figure, such as a shield, or under it where both do not fit. */
   aside?: ReactNode;
   children?: ReactNode;
 }
@@ -20,11 +20,11 @@ export function Board({ label, value, note, aside, children }: Props) {
       <View style={[styles.keyline, { borderColor: colors.onBoard }]}>
         <OnBoardContext value>
           <View>
+            <Words variant="small">{label}</Words>
             <View style={styles.headline}>
-              <View style={styles.label}>{label ? <Text variant="small">{label}</Text> : null}</View>
+              <Words variant="figure">{value}</Words>
               {aside}
             </View>
-            <Words variant="figure">{value}</Words>
             <Words variant="small">{note}</Words>
           </View>
           {children}
@@ -37,6 +37,11 @@ export function Board({ label, value, note, aside, children }: Props) {
 const styles = StyleSheet.create({
   board: { borderRadius: radius.board, padding: space.xs },
   keyline: { borderRadius: radius.board - 3, borderWidth: 1.5, padding: space.lg, gap: space.md },
-  headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.sm },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
 });

@@ -132,8 +132,8 @@ const styles = StyleSheet.create({
   faded: { opacity: 0.4 },
   badge: {
     position: 'absolute',
-    top: 4,
-    right: 2,
+    top: 2,
+    right: 0,
     minWidth: 18,
     paddingHorizontal: 4,
     borderRadius: 9,

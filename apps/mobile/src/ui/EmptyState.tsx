@@ -33,7 +33,7 @@ export function EmptyState({ title, message, icon = mdiPackageVariant, action }:
           {message}
         </Text>
       ) : null}
-      {action}
+      {action ? <View style={styles.actions}>{action}</View> : null}
     </View>
   );
 }
@@ -44,5 +44,6 @@ const styles = StyleSheet.create({
   sign: { borderWidth: 2, borderRadius: radius.board, paddingVertical: space.md, paddingHorizontal: space.xl },
   post: { width: 3, height: 18 },
   verge: { width: 56, height: 2 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.sm },
   message: { maxWidth: 420, marginBottom: space.sm },
 });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { Icon } from './Icon';
+import { Summary } from './Summary';
 import { Words } from './Text';
 import { space } from './theme';
 
@@ -20,18 +21,21 @@ export function Row({ title, subtitle, icon, value, status, onPress }: Props) {
   const content = (
     <View style={styles.row}>
       {icon ? <Icon path={icon} tone="good" /> : null}
-      <View style={styles.main}>
+      <Summary
+        end={
+          <>
+            <Words variant="strong" align="right">
+              {value}
+            </Words>
+            <Words variant="small" align="right">
+              {status}
+            </Words>
+          </>
+        }
+      >
         <Words>{title}</Words>
         <Words variant="small">{subtitle}</Words>
-      </View>
-      <View style={styles.end}>
-        <Words variant="strong" align="right">
-          {value}
-        </Words>
-        <Words variant="small" align="right">
-          {status}
-        </Words>
-      </View>
+      </Summary>
       {onPress && <Icon path={mdiChevronRight} tone="muted" size={20} />}
     </View>
   );
@@ -52,6 +56,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  main: { flex: 1, minWidth: 0, gap: 2 },
-  end: { alignItems: 'flex-end', gap: space.xs, maxWidth: '50%' },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { Inline } from './layout';
 import { Text, Words } from './Text';
-import { radius, space, useColors, type Colors } from './theme';
+import { isCramped, radius, space, useColors, type Colors } from './theme';
 
 interface Props {
   title?: string;
@@ -56,14 +56,14 @@ export function Fact({
 }) {
   if (value == null || value === '' || value === false) return null;
   return (
-    <Inline spread gap="lg" align="flex-start">
-      <Text variant={strong ? 'strong' : 'body'} tone={strong ? 'ink' : 'muted'} style={styles.label}>
+    <View style={!isCramped && styles.fact}>
+      <Text variant={strong ? 'strong' : 'body'} tone={strong ? 'ink' : 'muted'} style={!isCramped && styles.label}>
         {label}
       </Text>
-      <Words variant={strong ? 'strong' : 'body'} tone={tone} align="right" selectable>
+      <Words variant={strong ? 'strong' : 'body'} tone={tone} align={isCramped ? 'left' : 'right'} selectable>
         {value}
       </Words>
-    </Inline>
+    </View>
   );
 }
 
@@ -71,5 +71,6 @@ const styles = StyleSheet.create({
   section: { gap: space.sm },
   panel: { borderWidth: StyleSheet.hairlineWidth, borderRadius: radius.field, overflow: 'hidden' },
   padded: { padding: space.lg, gap: space.md },
+  fact: { flexDirection: 'row', justifyContent: 'space-between', gap: space.lg },
   label: { flexShrink: 0, maxWidth: '55%' },
 });

@@ -1,9 +1,9 @@
 import { createContext, useContext } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { useFormat, useLanguage } from '../platform';
-import { signFontStack, useColors, type Colors } from './theme';
+import { browserTextScale, signFontStack, useColors, type Colors } from './theme';
 
-const variants = StyleSheet.create({
+const variants = {
   figure: { fontFamily: signFontStack, fontSize: 32, lineHeight: 40 },
   title: { fontFamily: signFontStack, fontSize: 22, lineHeight: 30 },
   heading: { fontFamily: signFontStack, fontSize: 18, lineHeight: 24 },
@@ -12,47 +12,69 @@ const variants = StyleSheet.create({
   small: { fontSize: 14, lineHeight: 20 },
   label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   caption: { fontSize: 12, lineHeight: 17 },
-});
+} as const;
 
 // The sign face has no Devanagari.
-const hindiSigns = StyleSheet.create({
+const hindiSigns = {
   figure: { fontSize: 28, lineHeight: 40, fontWeight: '700' },
   title: { fontSize: 20, lineHeight: 30, fontWeight: '700' },
   heading: { fontSize: 17, lineHeight: 26, fontWeight: '700' },
-});
+} as const;
 
-const styles = StyleSheet.create({
-  base: { fontVariant: ['tabular-nums'], flexShrink: 1 },
-  left: { textAlign: 'left' },
-  center: { textAlign: 'center' },
-  right: { textAlign: 'right' },
-});
+type Variant = keyof typeof variants;
+
+// Text that is large already grows less, as on Android, so that an amount stays on one line.
+const mostGrowth: Partial<Record<Variant, number>> = { figure: 1.3, title: 1.4, heading: 1.6 };
 
 const facesIn = { en: variants, hi: { ...variants, ...hindiSigns } };
 
 // In a browser a made style is a class name, where an inline one is worked out for each piece of text.
-const inks = new Map<string, TextStyle>();
-function inkOf(color: string) {
-  if (!inks.has(color)) inks.set(color, StyleSheet.create({ ink: { color } }).ink);
-  return inks.get(color);
+const made = new Map<string, TextStyle>();
+function styleOf(
+  face: TextStyle & { fontSize: number; lineHeight: number },
+  scale: number,
+  color: string,
+  textAlign?: TextProps['align'],
+) {
+  const key = [face.fontSize, face.lineHeight, face.fontWeight, scale, color, textAlign].join();
+  const size = { fontSize: face.fontSize * scale, lineHeight: face.lineHeight * scale };
+  if (!made.has(key))
+    made.set(
+      key,
+      StyleSheet.create({ text: { ...face, ...size, color, textAlign, fontVariant: ['tabular-nums'], flexShrink: 1 } })
+        .text,
+    );
+  return made.get(key);
 }
 
 export const OnBoardContext = createContext(false);
 
 export interface TextProps extends NativeTextProps {
-  variant?: keyof typeof variants;
+  variant?: Variant;
   tone?: keyof Colors;
   align?: 'left' | 'center' | 'right';
 }
 
-export function Text({ variant = 'body', tone, align, style, ...rest }: TextProps) {
+export function Text({
+  variant = 'body',
+  tone,
+  align,
+  style,
+  maxFontSizeMultiplier = mostGrowth[variant],
+  ...rest
+}: TextProps) {
   const colors = useColors();
   const onBoard = useContext(OnBoardContext);
-  const faces = facesIn[useLanguage()];
+  const face = facesIn[useLanguage()][variant];
   const wanted = tone ?? (variant === 'small' || variant === 'caption' ? 'muted' : 'ink');
   const shown = onBoard && wanted !== 'onAction' ? (wanted === 'muted' ? 'onBoardMuted' : 'onBoard') : wanted;
+  const scale = Math.min(browserTextScale, maxFontSizeMultiplier ?? Infinity);
   return (
-    <NativeText {...rest} style={[styles.base, faces[variant], inkOf(colors[shown]), align && styles[align], style]} />
+    <NativeText
+      {...rest}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={[styleOf(face, scale, colors[shown], align), style]}
+    />
   );
 }
 

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { radius, space, TARGET, useColors } from './theme';
+import { radius, space, TARGET, textScale, useColors } from './theme';
 
 export interface Option<Value extends string = string> {
   value: Value;
@@ -120,7 +120,9 @@ const styles = StyleSheet.create({
   tabList: { flexDirection: 'row', flexGrow: 1 },
   tab: {
     flexGrow: 1,
-    maxWidth: 220,
+    flexShrink: 0,
+    minWidth: TARGET,
+    maxWidth: 220 * textScale,
     minHeight: TARGET,
     paddingHorizontal: space.sm,
     alignItems: 'center',
@@ -128,7 +130,13 @@ const styles = StyleSheet.create({
     borderBottomWidth: 3,
     borderColor: 'transparent',
   },
-  chipTarget: { minHeight: TARGET, justifyContent: 'center', borderRadius: radius.button },
+  chipTarget: {
+    minHeight: TARGET,
+    minWidth: TARGET,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    borderRadius: radius.button,
+  },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -53,6 +53,7 @@ export {
   SIGN_FONT,
   space,
   TARGET,
+  textScale,
   tint,
   useColors,
   useIsDark,

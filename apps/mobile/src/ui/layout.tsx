@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
-import { space } from './theme';
+import { space, textScale } from './theme';
 
 interface Props extends ViewProps {
   gap?: keyof typeof space | 'none';
@@ -52,7 +52,7 @@ export function Columns({
       {Children.toArray(children).map((child, index) => (
         <View
           key={(child as { key?: string }).key ?? index}
-          style={{ flexGrow: 1, flexShrink: 1, flexBasis: min, minWidth: 0 }}
+          style={{ flexGrow: 1, flexShrink: 1, flexBasis: min * textScale, minWidth: 0 }}
         >
           {child}
         </View>

@@ -1,4 +1,4 @@
-import { Appearance, Platform, useWindowDimensions } from 'react-native';
+import { Appearance, Dimensions, PixelRatio, Platform, useWindowDimensions } from 'react-native';
 import type { MD3Theme } from 'react-native-paper';
 import { create } from 'zustand';
 import { MD3DarkTheme, MD3LightTheme } from './paperBases';
@@ -54,6 +54,12 @@ export const scrim = 'rgba(0, 0, 0, 0.55)';
 export const pressOnBoard = 'rgba(255, 255, 255, 0.14)';
 export const tint = (color: string) => `${color}1A`;
 
+/** A phone enlarges text by itself. In a browser the app must follow the reader's font size. */
+export const browserTextScale =
+  Platform.OS === 'web' ? parseFloat(getComputedStyle(document.documentElement).fontSize) / 16 : 1;
+/** What holds text grows by this. */
+export const textScale = Math.max(1, browserTextScale * PixelRatio.getFontScale());
+
 const DESK_WIDTH = 900;
 
 // One listener serves the app: in a browser, `useColorScheme` subscribes afresh at every render of every text.
@@ -62,7 +68,11 @@ Appearance.addChangeListener(({ colorScheme }) => useScheme.setState({ isDark: c
 
 export const useIsDark = () => useScheme().isDark;
 export const useColors = (): Colors => (useIsDark() ? dark : light);
-export const useIsWide = () => useWindowDimensions().width >= DESK_WIDTH;
+export const useIsWide = () => useWindowDimensions().width >= DESK_WIDTH * textScale;
+
+const CRAMPED_WIDTH = 280;
+/** Text so large for the screen that what sits side by side must be stacked. */
+export const isCramped = Dimensions.get('window').width < CRAMPED_WIDTH * textScale;
 
 function paperTheme(base: MD3Theme, colors: Colors): MD3Theme {
   const { surface } = colors;

@@ -42,6 +42,13 @@ export class Network {
   }
 
   async build() {
+    await this.addPeople();
+    await this.addProduct('soap', { stock: 1_000 });
+    await this.addProduct('tea', { stock: 1_000 });
+    return this;
+  }
+
+  async addPeople() {
     this.admin = await this.signIn('admin');
     const rep = this.addUser(this.admin.orgId, 'salesRep', { login: 'rep', territory: 'Pune' });
     const chain = async () => {
@@ -54,8 +61,6 @@ export class Network {
       });
     };
     [this.rep] = await Promise.all([rep, chain()]);
-    await this.addProduct('soap', { stock: 1_000 });
-    await this.addProduct('tea', { stock: 1_000 });
     return this;
   }
 

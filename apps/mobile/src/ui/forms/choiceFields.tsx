@@ -1,9 +1,8 @@
 import { mdiClose } from '@mdi/js';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Switch } from 'react-native-paper';
 import type { ItemOf, ListRoute } from '../../platform';
-import { Chip, type Option } from '../choices';
+import { Checkbox, Chip, type Option } from '../choices';
 import { RecordPickerDialog, type RecordSource } from '../dialogs/RecordPickerDialog';
 import { Field } from '../inputs/Field';
 import { PickerBox } from '../inputs/PickerBox';
@@ -11,7 +10,6 @@ import { Select } from '../inputs/Select';
 import { Inline, Stack } from '../layout';
 import { useKitText } from '../strings';
 import { Text } from '../Text';
-import { TARGET } from '../theme';
 import { useField, type FieldProps } from './useField';
 
 type WithOptions<Values extends FieldValues> = FieldProps<Values> & { options: readonly Option[] };
@@ -85,17 +83,14 @@ export function MultiSelectField<Values extends FieldValues>({ form, name, optio
 export function SwitchField<Values extends FieldValues>({ form, name, label, hint }: FieldProps<Values>) {
   const { value, onChange, error } = useField<boolean, Values>(form, name);
   return (
-    <Inline gap="lg" style={{ minHeight: TARGET }}>
-      <Stack grow gap="none">
-        <Text onPress={() => onChange(!value)}>{label}</Text>
-        {error || hint ? (
-          <Text variant="small" tone={error ? 'bad' : 'muted'}>
-            {error ?? hint}
-          </Text>
-        ) : null}
-      </Stack>
-      <Switch aria-label={label} value={Boolean(value)} onValueChange={onChange} />
-    </Inline>
+    <Stack gap="none">
+      <Checkbox label={label} checked={Boolean(value)} onChange={onChange} />
+      {error || hint ? (
+        <Text variant="small" tone={error ? 'bad' : 'muted'}>
+          {error ?? hint}
+        </Text>
+      ) : null}
+    </Stack>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { Words } from '../Text';
-import { radius, space, TARGET, useColors } from '../theme';
+import { browserTextScale, radius, space, TARGET, textScale, useColors } from '../theme';
 
 export interface InputProps extends TextInputProps {
   /** For screen readers. `Field` shows a visible one. */
@@ -38,7 +38,11 @@ export function Input({
       {...keepClicks}
       style={[
         inputStyles.box,
-        { width, borderColor: edge, backgroundColor: rest.editable === false ? colors.ground : colors.surface },
+        {
+          width: width && width * textScale,
+          borderColor: edge,
+          backgroundColor: rest.editable === false ? colors.ground : colors.surface,
+        },
         focused && { boxShadow: `0 0 0 1px ${edge}` },
       ]}
     >
@@ -78,14 +82,21 @@ export function Input({
 }
 
 export const inputStyles = StyleSheet.create({
-  box: { flexDirection: 'row', alignItems: 'center', minHeight: TARGET, borderWidth: 1, borderRadius: radius.field },
+  box: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TARGET,
+    borderWidth: 1,
+    borderRadius: radius.field,
+  },
   text: {
     flex: 1,
     minWidth: 0,
     alignSelf: 'stretch',
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
-    fontSize: 16,
+    fontSize: 16 * browserTextScale,
     fontVariant: ['tabular-nums'],
     outlineWidth: 0,
     outlineStyle: 'solid',

@@ -23,6 +23,8 @@ export interface LinesListProps<Item> {
   keyOf(item: Item): string;
   title?: string;
   query?: ReadState;
+  /** Scrolls with the lines, from edge to edge, before anything else. */
+  lead?: ReactNode;
   /** Scrolls with the lines, above them. */
   header?: ReactNode;
   /** Scrolls with the lines, below them. */
@@ -87,6 +89,7 @@ export function LinesList<Item>(props: LinesListProps<Item>) {
         onEndReached={props.onEndReached}
         ListHeaderComponent={
           <>
+            {props.lead}
             {header || stale ? (
               <Stack gap="lg" style={styles.padded}>
                 {query && <StaleNotice query={query} />}

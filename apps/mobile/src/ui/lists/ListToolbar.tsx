@@ -2,25 +2,18 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Tabs } from '../choices';
 import { Inline } from '../layout';
-import { space, useColors, useIsWide } from '../theme';
+import { space, textScale, useColors, useIsWide } from '../theme';
 import { FilterChip } from './FilterChip';
 import type { Filter, FilterValues } from './useFilters';
 
-interface Props {
-  search: ReactNode;
-  /** Icons that sit beside the search. */
-  tools: ReactNode;
-  actions: ReactNode;
+interface Choices {
   filters: readonly Filter[];
   values: FilterValues;
   onChange(changes: FilterValues): void;
 }
 
-export function ListToolbar({ search, tools, actions, filters, values, onChange }: Props) {
-  const colors = useColors();
-  const wide = useIsWide();
-  const chipsInLine = wide || !search;
-  const chips = filters
+const chipsOf = ({ filters, values, onChange }: Choices) =>
+  filters
     .filter(({ kind, name }) => kind !== 'tabs' && (kind !== 'link' || values[name]))
     .map((filter) => (
       <FilterChip
@@ -30,8 +23,27 @@ export function ListToolbar({ search, tools, actions, filters, values, onChange 
         onChange={(value) => onChange({ [filter.name]: value })}
       />
     ));
+
+function Bar({ children }: { children: ReactNode }) {
+  const colors = useColors();
+  return <View style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.line }]}>{children}</View>;
+}
+
+interface Props extends Choices {
+  search: ReactNode;
+  /** Icons that sit beside the search. */
+  tools: ReactNode;
+  actions: ReactNode;
+  /** False where `ChipBar` shows them. */
+  withChips: boolean;
+}
+
+export function ListToolbar({ search, tools, actions, withChips, ...choices }: Props) {
+  const { filters, values, onChange } = choices;
+  const wide = useIsWide();
+  const chips = withChips ? chipsOf(choices) : [];
   return (
-    <View style={[styles.toolbar, { backgroundColor: colors.surface, borderColor: colors.line }]}>
+    <Bar>
       {filters.map(({ kind, name, options = [] }) =>
         kind === 'tabs' ? (
           <Tabs
@@ -42,35 +54,41 @@ export function ListToolbar({ search, tools, actions, filters, values, onChange 
           />
         ) : null,
       )}
-      {search || tools || actions || (chipsInLine && chips.length > 0) ? (
-        <Inline wrap={chipsInLine} style={styles.line}>
+      {search || tools || actions || chips.length > 0 ? (
+        <Inline wrap={withChips} style={styles.line}>
           {search ? <View style={wide ? styles.deskSearch : styles.grow}>{search}</View> : null}
-          {chipsInLine && chips}
-          {chipsInLine && <View style={styles.grow} />}
+          {chips}
+          {withChips && <View style={styles.grow} />}
           {tools}
           {actions}
         </Inline>
       ) : null}
-      {!chipsInLine && chips.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.tucked}
-          contentContainerStyle={styles.chips}
-        >
-          {chips}
-        </ScrollView>
-      )}
-    </View>
+    </Bar>
+  );
+}
+
+/** A phone's filters, which scroll away with the list to leave it room. */
+export function ChipBar(choices: Choices) {
+  const chips = chipsOf(choices);
+  if (chips.length === 0) return null;
+  return (
+    <Bar>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
+        {chips}
+      </ScrollView>
+    </Bar>
   );
 }
 
 const styles = StyleSheet.create({
-  toolbar: { borderBottomWidth: StyleSheet.hairlineWidth },
+  bar: { borderBottomWidth: StyleSheet.hairlineWidth },
   line: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   grow: { flex: 1 },
-  deskSearch: { width: 280 },
-  tucked: { marginTop: -space.xs },
+  deskSearch: { width: 280 * textScale },
   chips: { gap: space.sm, paddingHorizontal: space.lg },
 });

@@ -14,7 +14,7 @@ import { TARGET, useColors, useIsWide } from '../theme';
 import { ExportButton } from './ExportButton';
 import { LinesList, type LinesListProps } from './LinesList';
 import { ListSearch, type ListSearchHandle } from './ListSearch';
-import { ListToolbar } from './ListToolbar';
+import { ChipBar, ListToolbar } from './ListToolbar';
 import { useFilters, type Filter, type FilterValues } from './useFilters';
 
 interface Common<Item> extends Pick<
@@ -137,6 +137,9 @@ function ListFrame<Item>(props: FrameProps<Item>) {
   // The record stays open when an action on it takes it out of the list.
   const inPane = openKey === undefined ? undefined : (items.find((item) => keyOf(item) === openKey) ?? opened);
 
+  const choices = { filters, values: narrowing.values, onChange: narrowing.change };
+  const withChips = wide || search === false;
+
   function clearAll() {
     searchFor('');
     narrowing.clear();
@@ -158,9 +161,8 @@ function ListFrame<Item>(props: FrameProps<Item>) {
   return (
     <View style={styles.fill}>
       <ListToolbar
-        filters={filters}
-        values={narrowing.values}
-        onChange={narrowing.change}
+        {...choices}
+        withChips={withChips}
         search={search !== false && <ListSearch ref={searchField} onChange={narrowing.setTyped} placeholder={search} />}
         tools={
           (scan || exportAs) && (
@@ -176,6 +178,7 @@ function ListFrame<Item>(props: FrameProps<Item>) {
         <LinesList
           {...props}
           {...{ items, keyOf, openKey }}
+          lead={!withChips && <ChipBar {...choices} />}
           whenEmpty={whenEmpty()}
           onOpen={hasPane ? (item) => setOpened(keyOf(item) === openKey ? undefined : item) : props.onOpen}
           footer={

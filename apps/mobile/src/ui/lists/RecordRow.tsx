@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
+import { Summary } from '../Summary';
 import { Text, Words } from '../Text';
-import { space, TARGET, useColors } from '../theme';
+import { browserTextScale, isCramped, space, TARGET, useColors } from '../theme';
 import { sizeOf, type Column } from './columns';
 
 interface CellsProps<Item> {
@@ -13,6 +14,15 @@ interface CellsProps<Item> {
 
 const isText = (cell: ReactNode) => typeof cell === 'string' || typeof cell === 'number';
 const isShown = (cell: ReactNode) => cell != null && cell !== '' && cell !== false;
+
+const LONGEST_UNBROKEN = 20;
+
+/** A line wraps between its facts, not inside a date or a quantity. */
+const inOneLine = (facts: ReactNode[]) =>
+  facts
+    .map(String)
+    .map((fact) => (isCramped || fact.length > LONGEST_UNBROKEN ? fact : fact.replaceAll(' ', '\u00A0')))
+    .join(' · ');
 
 /** The whole row takes a tap, but only its title is a button, so that the row may hold controls of its own. */
 function Title({ children, onPress }: { children: ReactNode; onPress?: () => void }) {
@@ -55,31 +65,32 @@ function CompactCells<Item>({ item, columns, onPress }: CellsProps<Item>) {
   const subtitles = cellsAt('subtitle', 'fact');
   return (
     <View style={styles.compact}>
-      <View style={styles.summary}>
-        <View style={styles.main}>
-          {cellsAt('title').map((cell, index) => (
-            <Title key={index} onPress={onPress}>
-              {cell}
-            </Title>
-          ))}
-          <Words variant="small">{subtitles.filter(isText).join(' · ')}</Words>
-          {subtitles.map((cell, index) => !isText(cell) && <Words key={index}>{cell}</Words>)}
-        </View>
-        <View style={styles.end}>
-          {cellsAt('value').map((cell, index) => (
-            <Words key={index} variant="strong" align="right">
-              {cell}
-            </Words>
-          ))}
-          {cellsAt('status').map((cell, index) => (
-            <Words key={index} variant="small" align="right">
-              {cell}
-            </Words>
-          ))}
-        </View>
-      </View>
+      <Summary
+        end={
+          <>
+            {cellsAt('value').map((cell, index) => (
+              <Words key={index} variant="strong" align="right">
+                {cell}
+              </Words>
+            ))}
+            {cellsAt('status').map((cell, index) => (
+              <Words key={index} variant="small" align="right">
+                {cell}
+              </Words>
+            ))}
+          </>
+        }
+      >
+        {cellsAt('title').map((cell, index) => (
+          <Title key={index} onPress={onPress}>
+            {cell}
+          </Title>
+        ))}
+        <Words variant="small">{inOneLine(subtitles.filter(isText))}</Words>
+        {subtitles.map((cell, index) => !isText(cell) && <Words key={index}>{cell}</Words>)}
+      </Summary>
       <Words variant="small" style={styles.footnote}>
-        {cellsAt('footnote').join(' · ')}
+        {inOneLine(cellsAt('footnote'))}
       </Words>
       {cellsAt('below').map((cell, index) => (
         <Words key={index} variant="small">
@@ -170,10 +181,7 @@ const styles = StyleSheet.create({
   head: { minHeight: 40 },
   ticked: { paddingLeft: space.xs },
   cells: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingVertical: space.sm },
-  cell: { fontSize: 15 },
+  cell: { fontSize: 15 * browserTextScale },
   compact: { flex: 1, paddingVertical: space.md, gap: space.sm },
   footnote: { marginTop: -space.xs },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  main: { flex: 1, minWidth: 0, gap: 2 },
-  end: { alignItems: 'flex-end', gap: space.xs, maxWidth: '55%' },
 });

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import type { LayoutChangeEvent, ViewStyle } from 'react-native';
-import { space, useIsWide } from '../theme';
+import { space, textScale, useIsWide } from '../theme';
 
 export interface Column<Item> {
   title: string;
@@ -22,7 +22,7 @@ export const sizeOf = (
 ): ViewStyle => ({
   // Figures would otherwise run into the words that follow them.
   marginLeft: !align && columns[index - 1]?.align ? space.lg : 0,
-  ...(width ? { width } : { flex: flex ?? (index === 0 ? 2 : 1), minWidth: 0 }),
+  ...(width ? { width: width * textScale } : { flex: flex ?? (index === 0 ? 2 : 1), minWidth: 0 }),
   alignItems: align === 'right' ? 'flex-end' : 'stretch',
 });
 
@@ -35,5 +35,5 @@ export function useFitsTable(columns: readonly Column<never>[]) {
   const needed = columns.reduce((sum, column) => sum + (column.width ?? CELL_WIDTH), CELL_WIDTH);
   // A covered screen measures 0 in a browser.
   const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent) => layout.width > 0 && setWidth(layout.width);
-  return { asTable: wide && (width === undefined || width >= needed), onLayout };
+  return { asTable: wide && (width === undefined || width >= needed * textScale), onLayout };
 }

@@ -82,7 +82,7 @@ export default function ProfileScreen() {
 
   return (
     <Screen width="form">
-      <Board label={roleName(me)} value={me.name} note={me.org.name}>
+      <Board label={roleName(me)} value={me.name} note={me.name !== me.org.name && me.org.name}>
         <Fact label={user('login')} value={me.login} />
         <Fact label={user('email')} value={me.email} />
         <Fact label={user('territory')} value={me.territory} />

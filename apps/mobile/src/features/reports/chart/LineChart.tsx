@@ -99,7 +99,7 @@ export function LineChart({ dates, series }: { dates: string[]; series: Series[]
                 key={tick}
                 variant="caption"
                 align="right"
-                allowFontScaling={false}
+                maxFontSizeMultiplier={1}
                 style={[styles.amountLabel, { top: y(tick) - 9 }]}
               >
                 {f.shortRupees(tick)}
@@ -110,7 +110,7 @@ export function LineChart({ dates, series }: { dates: string[]; series: Series[]
                 key={index}
                 variant="caption"
                 align="center"
-                allowFontScaling={false}
+                maxFontSizeMultiplier={1}
                 style={[styles.dateLabel, { left: x(index) - DATE_LABEL_WIDTH / 2 }]}
               >
                 {f.date(dates[index] ?? '').replace(/ \d{4}$/, '')}

@@ -2,7 +2,7 @@ import { businessDate, partnerTypes, type PartnerType } from '@dms/domain/core';
 import { lastDays, reportRoutes, salesViews, type SalesRow, type SalesView } from '@dms/domain/reports';
 import { useState } from 'react';
 import { navigate, useCommonText, useFormat, useMe } from '../../../platform';
-import { RecordList, useFilters, type Column, type Filter } from '../../../ui';
+import { RecordList, useFilters, useIsWide, type Column, type Filter } from '../../../ui';
 import { useText } from '../strings';
 import { SalesSummary } from './SalesSummary';
 
@@ -12,6 +12,7 @@ export default function ReportsScreen() {
   const t = useText();
   const common = useCommonText();
   const f = useFormat();
+  const wide = useIsWide();
   const isAdmin = useMe().role === 'admin';
   const [today] = useState(() => businessDate(new Date()));
 
@@ -48,7 +49,7 @@ export default function ReportsScreen() {
       name="reports"
       route={reportRoutes.sales}
       request={{ ...range, by }}
-      actions={[{ label: t('fieldReport'), onPress: () => navigate('FieldReport') }]}
+      actions={[wide && { label: t('fieldReport'), onPress: () => navigate('FieldReport') }]}
       exportAs="sales-report"
       filters={isAdmin && by === 'partner' ? [...always, tierTabs] : always}
       header={
