@@ -26,6 +26,17 @@ describe('requests that arrive together', () => {
     ]);
   });
 
+  it('keeps stock whole when a seller approves and dispatches several orders at once', async () => {
+    const world = await openWorld();
+    const { distributor } = world;
+    const shops = [world.retailer, await world.addPartner('retailer'), await world.addPartner('retailer')];
+    const orders = await Promise.all([...shops, ...shops].map((shop) => shop.place({ soap: 100 })));
+    await Promise.all(
+      orders.map((order) => distributor.approve(order).then(() => distributor.dispatch(order, { soap: 100 }))),
+    );
+    expect(await distributor.stockOf('soap')).toMatchObject({ onHand: 400, reserved: 0 });
+  });
+
   it('takes one of two payments of the same balance', async () => {
     const world = await openWorld();
     const note = await world.dispatched({ soap: 5 });

@@ -29,8 +29,7 @@ const figuresOf = prepared((db, { sellerOrgId, buyerOrgId, ids, today }: Trade &
   db
     .selectFrom('stockItems')
     .select(['productId', availableOn(today).as('figure'), sql<number>`0`.as('isPrice')])
-    .where('orgId', '=', sellerOrgId)
-    .where(anyOf('productId', ids))
+    .where(anyOf('productId', ids, ['orgId', sellerOrgId]))
     .unionAll(
       db
         .selectFrom('prices')

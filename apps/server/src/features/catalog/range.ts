@@ -72,7 +72,9 @@ export class Range {
 async function loadRange(db: Db, revision: string): Promise<Range> {
   const products = await db.selectFrom('products').selectAll().execute();
   const prices = await db.selectFrom('prices').selectAll().where('audience', 'in', partnerTypes).execute();
-  const byId = new Map(products.map((product): [string, Listing] => [product.id, { ...product, tierPrices: {} }]));
+  const byId = new Map(
+    products.map((product): [string, Listing] => [product.id, Object.assign(product, { tierPrices: {} })]),
+  );
   for (const { audience, productId, price } of prices) {
     const product = byId.get(productId);
     if (product) product.tierPrices[audience] = price;

@@ -4,7 +4,7 @@ import { amountOf, billFor, piecesOf } from '@dms/domain/pricing';
 import type { Command } from '../../platform/commands';
 import { prepared, type Row } from '../../platform/database';
 import { newId } from '../../platform/ids';
-import { actsAs, allowOnly, announce, lockParties, type Parties } from '../access';
+import { actsAs, allowOnly, announce, lockParties, type Locking, type Parties } from '../access';
 import { changeOpenOrders } from '../receivables';
 import { notifyOfStatus } from './notices';
 
@@ -23,7 +23,7 @@ const linesOf = prepared((db, { id }: { id: string }) =>
 );
 
 /** The caller must then check its own part in the order. */
-export async function lockOrder(tx: Command, id: string, which: 'both' | 'buyer' = 'both'): Promise<LockedOrder> {
+export async function lockOrder(tx: Command, id: string, which?: Locking): Promise<LockedOrder> {
   const trade = found((await headOf(tx.db, { id }))[0]);
   // The lock goes first, so the reads that follow it see what its last holder left.
   const [parties, [head], lines] = await Promise.all([
@@ -34,8 +34,8 @@ export async function lockOrder(tx: Command, id: string, which: 'both' | 'buyer'
   return { ...found(head), lines, parties };
 }
 
-export async function lockAsSeller(tx: Command, id: string): Promise<LockedOrder> {
-  const order = await lockOrder(tx, id);
+export async function lockAsSeller(tx: Command, id: string, which?: Locking): Promise<LockedOrder> {
+  const order = await lockOrder(tx, id, which);
   allowOnly(actsAs(tx.caller, order.sellerOrgId));
   return order;
 }

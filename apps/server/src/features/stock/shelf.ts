@@ -38,7 +38,10 @@ interface Place {
 }
 
 const itemsAt = prepared((db, { orgId, productIds }: Place) =>
-  db.selectFrom('stockItems').selectAll().where('orgId', '=', orgId).where(anyOf('productId', productIds)),
+  db
+    .selectFrom('stockItems')
+    .selectAll()
+    .where(anyOf('productId', productIds, ['orgId', orgId])),
 );
 
 const batchesAt = prepared((db, { orgId, productIds }: Place) =>
@@ -48,8 +51,7 @@ const batchesAt = prepared((db, { orgId, productIds }: Place) =>
       join.onRef('batches.productId', '=', 'held.productId').onRef('batches.batchNo', '=', 'held.batchNo'),
     )
     .select(['held.productId', 'held.batchNo', 'onHand', 'unsaleable', 'expiry', 'mrp', 'recalledAt'])
-    .where('orgId', '=', orgId)
-    .where(anyOf('held.productId', productIds))
+    .where(anyOf('held.productId', productIds, ['orgId', orgId]))
     .where((eb) => eb.or([eb('onHand', '>', 0), eb('unsaleable', '>', 0)])),
 );
 

@@ -70,7 +70,7 @@ export class Db extends Kysely<Tables> {
     return this.link.writeBatches([{ table, rows, updateBy: key }]);
   }
 
-  /** Holds rows until the commit, taking them in id order. Read their state afterwards. */
+  /** Holds rows until the commit, taking the newest id first. Read their state afterwards. */
   lock(table: TableName, ids: readonly string[]): Promise<void> {
     return this.link.lockRows(table, ids);
   }

@@ -1,12 +1,7 @@
 import { expressionBuilder, sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
-import { ValueList } from './engine';
 
 type Operand = string | Expression<unknown>;
 const operand = (value: Operand) => (typeof value === 'string' ? sql.ref(value) : value);
-
-/** `column in (…)`, for any number of values. Each engine's compiler spells it. */
-export const anyOf = (column: string, values: readonly string[]): Expression<SqlBool> =>
-  expressionBuilder().fn<SqlBool>('anyOf', [sql.ref(column), sql.val(new ValueList(values))]);
 
 /** A sum that is 0 over no rows. */
 export const total = (value: Operand): RawBuilder<number> => sql<number>`coalesce(sum(${operand(value)}), 0)`;

@@ -1,15 +1,31 @@
 import { PostgresAdapter, PostgresQueryCompiler, type FunctionNode, type QueryResult } from 'kysely';
 import { quoted, ValueList, type Connection, type RowBatch } from './engine';
+import { spellList, type ListSpelling } from './list-condition';
 import type { Ask } from './postgres-pipeline';
+
+const lists: ListSpelling = {
+  alone: (column, list) => [column, ' = any(', list, ')'],
+  under: (column, list, ownerColumn, owner) => [
+    '(',
+    ownerColumn,
+    ', ',
+    column,
+    ') in (select ',
+    owner,
+    '::text, unnest(',
+    list,
+    '::text[]))',
+  ],
+};
 
 class Compiler extends PostgresQueryCompiler {
   protected override visitFunction(node: FunctionNode): void {
-    const [column, list] = node.arguments;
-    if (node.func !== 'anyOf' || !column || !list) return super.visitFunction(node);
-    this.visitNode(column);
-    this.append(' = any(');
-    this.visitNode(list);
-    this.append(')');
+    const parts = spellList(node, lists);
+    if (!parts) return super.visitFunction(node);
+    for (const part of parts) {
+      if (typeof part === 'string') this.append(part);
+      else this.visitNode(part);
+    }
   }
 }
 
@@ -106,7 +122,7 @@ export class PostgresConnection implements Connection {
 
   // Plain FOR UPDATE would deadlock against the share locks that foreign keys take.
   async lockRows(table: string, ids: readonly string[]): Promise<void> {
-    await this.send(`select from ${quoted(table)} where id = any($1) order by id for no key update`, [
+    await this.send(`select from ${quoted(table)} where id = any($1) order by id desc for no key update`, [
       new ValueList(ids),
     ]);
   }

@@ -2,15 +2,21 @@ import Sqlite from 'better-sqlite3';
 import { SqliteAdapter, SqliteQueryCompiler, type FunctionNode, type QueryResult } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { quoted, ValueList, type Connection, type RowBatch } from './engine';
+import { spellList, type ListSpelling } from './list-condition';
+
+const lists: ListSpelling = {
+  alone: (column, list) => [column, ' in (select value from json_each(', list, '))'],
+  under: (column, list, ownerColumn, owner) => [ownerColumn, ' = ', owner, ' and ', ...lists.alone(column, list)],
+};
 
 class Compiler extends SqliteQueryCompiler {
   protected override visitFunction(node: FunctionNode): void {
-    const [column, list] = node.arguments;
-    if (node.func !== 'anyOf' || !column || !list) return super.visitFunction(node);
-    this.visitNode(column);
-    this.append(' in (select value from json_each(');
-    this.visitNode(list);
-    this.append('))');
+    const parts = spellList(node, lists);
+    if (!parts) return super.visitFunction(node);
+    for (const part of parts) {
+      if (typeof part === 'string') this.append(part);
+      else this.visitNode(part);
+    }
   }
 }
 

@@ -1,0 +1,32 @@
+import { expressionBuilder, sql, type Expression, type FunctionNode, type OperationNode, type SqlBool } from 'kysely';
+import { ValueList } from './engine';
+
+/**
+ * `column in (…)`, for any number of values. `under` adds an equality on the column before it in a key. Written apart,
+ * PostgreSQL may read all the rows of that owner, since a plan made once does not know a large owner from a small one.
+ */
+export const anyOf = (
+  column: string,
+  values: readonly string[],
+  under?: [column: string, value: string],
+): Expression<SqlBool> =>
+  expressionBuilder().fn<SqlBool>('anyOf', [
+    sql.ref(column),
+    sql.val(new ValueList(values)),
+    ...(under ? [sql.ref(under[0]), sql.val(under[1])] : []),
+  ]);
+
+type Part = OperationNode | string;
+
+/** How an engine spells `anyOf`. */
+export interface ListSpelling {
+  alone(column: Part, list: Part): Part[];
+  under(column: Part, list: Part, ownerColumn: Part, owner: Part): Part[];
+}
+
+/** Gives nothing for any other function. */
+export function spellList({ func, arguments: parts }: FunctionNode, spelling: ListSpelling): Part[] | undefined {
+  const [column, list, ownerColumn, owner] = parts;
+  if (func !== 'anyOf' || !column || !list) return undefined;
+  return ownerColumn && owner ? spelling.under(column, list, ownerColumn, owner) : spelling.alone(column, list);
+}
