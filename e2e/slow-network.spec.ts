@@ -1,4 +1,5 @@
 import { button, expect, row, test, text } from './support';
+import { bytesFetched, newWindow } from './support/window';
 
 test("a read that takes over 15 s says Couldn't load, and can be tried again", async ({ world, open }) => {
   await world.dispatched({ soap: 1 });
@@ -15,4 +16,15 @@ test("a read that takes over 15 s says Couldn't load, and can be tried again", a
   await page.unrouteAll();
   await button(page, 'Retry').click();
   await expect(row(page, 'INV/')).toBeVisible();
+});
+
+test('Sign in shows after at most 600 kB of script', async ({ browser, server }) => {
+  const page = await newWindow(browser, server.url, null);
+  const bytes = await bytesFetched(page, /\.js$/, async () => {
+    await page.goto('/');
+    await expect(button(page, 'Sign in')).toBeVisible();
+  });
+  await page.context().close();
+  expect(bytes).toBeGreaterThan(100_000);
+  expect(bytes).toBeLessThanOrEqual(600_000);
 });

@@ -1,6 +1,6 @@
 import { sessionRoutes } from '@dms/domain/accounts';
 import type { Language } from '@dms/domain/core';
-import type { Browser, Page } from '@playwright/test';
+import type { Browser, Page, Request } from '@playwright/test';
 import type { Client } from '../../apps/server/src/client';
 
 export const viewports = { phone: { width: 360, height: 740 }, desk: { width: 1440, height: 900 } };
@@ -41,4 +41,14 @@ export function onCrash(page: Page, report: (fault: string) => void) {
   page.on('console', (message) => {
     if (/(Type|Reference|Range)Error|Content Security Policy/.test(message.text())) report(message.text());
   });
+}
+
+/** The bytes, as sent, of what the page fetches from such addresses during `work`. */
+export async function bytesFetched(page: Page, address: RegExp, work: () => Promise<unknown>) {
+  const sizes: Promise<{ responseBodySize: number }>[] = [];
+  const count = (request: Request) => address.test(request.url()) && sizes.push(request.sizes());
+  page.on('requestfinished', count);
+  await work();
+  page.off('requestfinished', count);
+  return (await Promise.all(sizes)).reduce((sum, { responseBodySize }) => sum + responseBodySize, 0);
 }

@@ -37,7 +37,7 @@ async function addressOf({ name, path }: Screen, user: Client, orgId: string) {
   if (!path.includes(':')) return `/${path}`;
   const record = await firstIn(lists[name]?.replace('{own}', orgId) ?? path.replace(/\/.*/, ''), user);
   if (!record) return undefined;
-  const fields: Partial<Fields> = { list: 'cover', ...record };
+  const fields: Partial<Fields> = name === 'NetworkList' ? { orgId, list: 'partners' } : record;
   const query = name === 'Batch' ? `?batchNo=${fields.batchNo}` : '';
   return `/${path.replace(/:(\w+)/g, (_, param: string) => String(fields[param] ?? fields.id))}${query}`;
 }

@@ -1,6 +1,7 @@
 // Runs in the browser, before the app.
 {
   const TARGET = 48;
+  const PATIENCE_MS = 30_000;
   let requests = 0;
   const fetchAsUsual = window.fetch;
   window.fetch = (...given) => {
@@ -54,7 +55,11 @@
         requests > 0 ||
         shown('[role=heading]').length === 0 ||
         shown('[role=progressbar]:not([aria-valuenow])').length > 0;
-      for (let calmFrames = 0; calmFrames < 4; calmFrames = isBusy() ? 0 : calmFrames + 1) await nextFrame();
+      const limit = Date.now() + PATIENCE_MS;
+      for (let calmFrames = 0; calmFrames < 4; calmFrames = isBusy() ? 0 : calmFrames + 1) {
+        if (Date.now() > limit) throw new Error(`${location.pathname} did not finish loading`);
+        await nextFrame();
+      }
       await document.fonts.ready;
     },
     layoutFaults: () => [

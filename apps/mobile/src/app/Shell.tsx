@@ -14,12 +14,12 @@ import app from '../../app.json';
 import { inLanguage, useLanguage, useMe, useSession } from '../platform';
 import { InViewContext } from '../platform/navigation/inView';
 import { navigationRef, OpenScreensContext } from '../platform/navigation/navigate';
-import { useColors, useIsDark, useIsWide } from '../ui';
+import { ScreenIconContext, useColors, useIsDark, useIsWide } from '../ui';
 import { features } from './features';
 import { Header } from './Header';
 import { linkingFor } from './linking';
 import { Rail } from './Rail';
-import { isTab, screenMapOf, ScreenMapContext, type ScreenMap } from './screenMap';
+import { iconOf, isTab, screenMapOf, ScreenMapContext, type ScreenMap } from './screenMap';
 import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator();
@@ -29,13 +29,16 @@ const PRELOAD_AFTER_MS = 300;
 
 /** A browser's history grows all day, so screens far behind are unmounted until Back nears them. */
 function Page({ children }: { children: ReactNode }) {
-  const { key } = useRoute();
+  const { key, name } = useRoute();
+  const icon = iconOf(name);
   const near = useNavigationState(({ routes }) =>
     routes.slice(-SCREENS_KEPT_MOUNTED).some((route) => route.key === key),
   );
   return (
     <View role="main" style={styles.fill}>
-      <InViewContext value={useIsFocused()}>{near && children}</InViewContext>
+      <InViewContext value={useIsFocused()}>
+        <ScreenIconContext value={icon}>{near && children}</ScreenIconContext>
+      </InViewContext>
     </View>
   );
 }

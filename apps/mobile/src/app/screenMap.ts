@@ -24,6 +24,12 @@ const allScreens = [...features.flatMap(({ screens }) => Object.entries(screens)
 
 export type AppScreen = (typeof allScreens)[number];
 
+/** A record's screen takes the icon of its list. */
+export function iconOf(name: string | undefined): string {
+  const { menu, parent } = allScreens.find((screen) => screen.name === name) ?? {};
+  return menu?.icon ?? (parent ? iconOf(parent) : mdiDotsHorizontal);
+}
+
 const stockistTabs = ['Home', 'Orders', 'Stock', 'Invoices', 'More'];
 const tabsByRole: Record<Role, string[]> = {
   admin: ['Home', 'Orders', 'Partners', 'Reports', 'More'],

@@ -1,9 +1,12 @@
 import { mdiPackageVariant } from '@mdi/js';
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { radius, space, useColors } from './theme';
+
+/** The icon of the screen in view. */
+export const ScreenIconContext = createContext(mdiPackageVariant);
 
 export interface EmptyStateProps {
   title: string;
@@ -14,13 +17,14 @@ export interface EmptyStateProps {
 }
 
 /** A roadside sign on its post. */
-export function EmptyState({ title, message, icon = mdiPackageVariant, action }: EmptyStateProps) {
+export function EmptyState({ title, message, icon, action }: EmptyStateProps) {
+  const screenIcon = useContext(ScreenIconContext);
   const colors = useColors();
   return (
     <View style={styles.state}>
       <View style={styles.signpost}>
         <View style={[styles.sign, { borderColor: colors.outline }]}>
-          <Icon path={icon} size={32} tone="muted" />
+          <Icon path={icon ?? screenIcon} size={32} tone="muted" />
         </View>
         <View style={[styles.post, { backgroundColor: colors.outline }]} />
         <View style={[styles.verge, { backgroundColor: colors.line }]} />
@@ -44,6 +48,6 @@ const styles = StyleSheet.create({
   sign: { borderWidth: 2, borderRadius: radius.board, paddingVertical: space.md, paddingHorizontal: space.xl },
   post: { width: 3, height: 18 },
   verge: { width: 56, height: 2 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.sm },
+  actions: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: space.sm },
   message: { maxWidth: 420, marginBottom: space.sm },
 });

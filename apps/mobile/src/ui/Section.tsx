@@ -42,6 +42,8 @@ export function Section({ title, action, flush, children }: Props) {
   );
 }
 
+const GSTIN_FITS_UP_TO = 1.7;
+
 /** A label and its value. Without a value it shows nothing. */
 export function Fact({
   label,
@@ -60,7 +62,13 @@ export function Fact({
       <Text variant={strong ? 'strong' : 'body'} tone={strong ? 'ink' : 'muted'} style={!isCramped && styles.label}>
         {label}
       </Text>
-      <Words variant={strong ? 'strong' : 'body'} tone={tone} align={isCramped ? 'left' : 'right'} selectable>
+      <Words
+        variant={strong ? 'strong' : 'body'}
+        tone={tone}
+        align={isCramped ? 'left' : 'right'}
+        selectable
+        maxFontSizeMultiplier={GSTIN_FITS_UP_TO}
+      >
         {value}
       </Words>
     </View>
@@ -72,5 +80,5 @@ const styles = StyleSheet.create({
   panel: { borderWidth: StyleSheet.hairlineWidth, borderRadius: radius.field, overflow: 'hidden' },
   padded: { padding: space.lg, gap: space.md },
   fact: { flexDirection: 'row', justifyContent: 'space-between', gap: space.lg },
-  label: { flexShrink: 0, maxWidth: '55%' },
+  label: { flexShrink: 0, maxWidth: '65%' },
 });

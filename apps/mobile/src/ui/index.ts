@@ -7,7 +7,7 @@ export { OptionsDialog } from './dialogs/OptionsDialog';
 export { QuestionHost } from './dialogs/QuestionHost';
 export { askReason, confirm } from './dialogs/questions';
 export { RecordPickerDialog } from './dialogs/RecordPickerDialog';
-export { EmptyState } from './EmptyState';
+export { EmptyState, ScreenIconContext } from './EmptyState';
 export { AddressFields, StateField } from './forms/addressFields';
 export { ChoiceField, MultiSelectField, RecordField, SelectField, SwitchField } from './forms/choiceFields';
 export { FormDialog, OfflineNotice, Submit } from './forms/Submit';

@@ -138,10 +138,10 @@ const Cart = memo(function Cart({ buyerOrgId, draft }: { buyerOrgId: string; dra
             title={t('empty')}
             message={t('emptyHint')}
             action={
-              <Inline wrap>
+              <>
                 <Button label={t('catalog')} onPress={toCatalog} />
                 <Button label={t('suggested')} onPress={() => navigate('Suggested', { buyerOrgId })} />
-              </Inline>
+              </>
             }
           />
         }

@@ -32,7 +32,10 @@ export default function RulesScreen() {
           { title: t('tiers'), cell: (rule) => rule.orgTypes.map((tier) => common(tier)).join(', ') },
           {
             title: t('month'),
-            cell: (rule) => `${f.period(rule.firstPeriod)} – ${rule.lastPeriod ? f.period(rule.lastPeriod) : '…'}`,
+            cell: (rule) =>
+              rule.lastPeriod
+                ? `${f.period(rule.firstPeriod)} – ${f.period(rule.lastPeriod)}`
+                : t('since', { month: f.period(rule.firstPeriod) }),
           },
           {
             title: t('slabs'),
@@ -48,8 +51,8 @@ export default function RulesScreen() {
               !staff &&
               rule.state !== 'ended' && (
                 <Inline wrap>
-                  <Button kind="text" label={common('edit')} needsNetwork onPress={() => setEditing(rule.id)} />
-                  <Button kind="text" danger label={t('withdraw')} needsNetwork onPress={() => ask(rule)} />
+                  <Button kind="text" flush label={common('edit')} needsNetwork onPress={() => setEditing(rule.id)} />
+                  <Button kind="text" flush danger label={t('withdraw')} needsNetwork onPress={() => ask(rule)} />
                 </Inline>
               ),
           },

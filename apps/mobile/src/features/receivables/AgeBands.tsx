@@ -1,6 +1,6 @@
 import { ageBands, type Ageing } from '@dms/domain/receivables';
 import { useFormat } from '../../platform';
-import { Inline, Stack, Text } from '../../ui';
+import { Inline, Stack, Text, textScale } from '../../ui';
 
 /** The four ages side by side, for a board. Two to a row on a phone. */
 export function AgeBands({ ageing }: { ageing: Ageing }) {
@@ -17,4 +17,4 @@ export function AgeBands({ ageing }: { ageing: Ageing }) {
   );
 }
 
-const band = { flexGrow: 1, flexBasis: 120 };
+const band = { flexGrow: 1, flexBasis: 120 * textScale };

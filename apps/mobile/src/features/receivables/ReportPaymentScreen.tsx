@@ -6,6 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { Linking } from 'react-native';
 import { goBack, toast, useFormat, useMe, useParams, useRead } from '../../platform';
 import { Board, Button, Fact, Loaded, Screen, Section, Submit, Text, useCommandForm } from '../../ui';
+import CollectionsScreen from './CollectionsScreen';
 import { PaymentFields, today } from './PaymentFields';
 import { useText } from './strings';
 
@@ -85,10 +86,7 @@ function Collection({ buyerOrgId }: { buyerOrgId: string }) {
 
 export default function ReportPaymentScreen() {
   const me = useMe();
-  const { buyerOrgId = '', sellerOrgId, invoiceId } = useParams<'ReportPayment'>() ?? {};
-  return me.role === 'salesRep' ? (
-    <Collection buyerOrgId={buyerOrgId} />
-  ) : (
-    <OwnPayment sellerOrgId={sellerOrgId ?? me.org.parentOrgId ?? ''} invoiceId={invoiceId} />
-  );
+  const { buyerOrgId, sellerOrgId, invoiceId } = useParams<'ReportPayment'>();
+  if (me.role === 'salesRep') return buyerOrgId ? <Collection buyerOrgId={buyerOrgId} /> : <CollectionsScreen />;
+  return <OwnPayment sellerOrgId={sellerOrgId ?? me.org.parentOrgId ?? ''} invoiceId={invoiceId} />;
 }

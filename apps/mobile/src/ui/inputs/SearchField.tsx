@@ -5,6 +5,7 @@ import { useCommonText } from '../../platform';
 import { IconButton } from '../Button';
 import { Icon } from '../Icon';
 import { useKitText } from '../strings';
+import { isCramped, TARGET } from '../theme';
 import { Input } from './Input';
 
 export function useDebounced<Value>(value: Value, delayMs = 200): Value {
@@ -35,7 +36,7 @@ export function SearchField({ value, onChange, onSubmit, placeholder, autoFocus,
       autoFocus={autoFocus}
       role="searchbox"
       label={common('search')}
-      placeholder={placeholder ?? common('search')}
+      placeholder={(!isCramped && placeholder) || common('search')}
       value={value}
       onChangeText={onChange}
       onSubmitEditing={({ nativeEvent }) => onSubmit?.(nativeEvent.text)}
@@ -44,7 +45,7 @@ export function SearchField({ value, onChange, onSubmit, placeholder, autoFocus,
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
-      style={{ minHeight: 48 }}
+      style={{ minHeight: TARGET }}
       before={<Icon path={mdiMagnify} tone="muted" />}
       after={value ? <IconButton icon={mdiClose} label={t('clearSearch')} onPress={() => onChange('')} /> : null}
     />
