@@ -102,6 +102,12 @@ describe('a server', () => {
       .toMatchObject({ user: { role: 'admin' } });
   });
 
+  it('compresses a large answer, and leaves a small one', async () => {
+    const { url } = await openWorld();
+    const encodingOf = async (path: string) => (await fetch(url + API_PREFIX + path)).headers.get('content-encoding');
+    expect([await encodingOf('/openapi.json'), await encodingOf('/health')]).toEqual(['gzip', null]);
+  });
+
   it('slows one runaway user or address, and nobody else', async () => {
     const world = await openWorld({ env: { DMS_REQUESTS_PER_MINUTE: '100' } });
     const statusesOf = async (token: string, count: number) => {

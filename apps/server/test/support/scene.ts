@@ -9,8 +9,8 @@ export const routes = new Map(endpoints.map(({ route }) => [nameOf(route), route
 export const address = { line: '12 Market Yard', city: 'Pune', pin: '411037' };
 export const productSheet = Buffer.from('sku,name,unit,price,tax rate\nrice,Rice,KG,50,5\n');
 
-const call = (actor: Actor, name: string, request = {}, bytes?: Uint8Array): Promise<any> =>
-  actor.call(routes.get(name)!, request, { bytes });
+const call = (actor: Actor, name: string, request = {}, bytes?: Uint8Array) =>
+  actor.call(routes.get(name)!, request, { bytes }) as Promise<{ id: string } & Record<string, string>>;
 
 /** Everyone, by how they stand to the trade between one distributor and one of its shops. */
 async function castOf(world: Awaited<ReturnType<typeof openWorld>>) {

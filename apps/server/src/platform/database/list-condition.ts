@@ -1,4 +1,13 @@
-import { expressionBuilder, sql, type Expression, type FunctionNode, type OperationNode, type SqlBool } from 'kysely';
+import {
+  expressionBuilder,
+  sql,
+  type DefaultQueryCompiler,
+  type QueryCompiler,
+  type Expression,
+  type FunctionNode,
+  type OperationNode,
+  type SqlBool,
+} from 'kysely';
 import { ValueList } from './engine';
 
 /**
@@ -24,9 +33,18 @@ export interface ListSpelling {
   under(column: Part, list: Part, ownerColumn: Part, owner: Part): Part[];
 }
 
-/** Gives nothing for any other function. */
-export function spellList({ func, arguments: parts }: FunctionNode, spelling: ListSpelling): Part[] | undefined {
-  const [column, list, ownerColumn, owner] = parts;
-  if (func !== 'anyOf' || !column || !list) return undefined;
-  return ownerColumn && owner ? spelling.under(column, list, ownerColumn, owner) : spelling.alone(column, list);
+/** An engine's compiler, which also knows `anyOf`. */
+export function compilerWithLists(Base: typeof DefaultQueryCompiler, spelling: ListSpelling): QueryCompiler {
+  return new (class extends Base {
+    protected override visitFunction(node: FunctionNode): void {
+      const [column, list, ownerColumn, owner] = node.arguments;
+      if (node.func !== 'anyOf' || !column || !list) return super.visitFunction(node);
+      const parts =
+        ownerColumn && owner ? spelling.under(column, list, ownerColumn, owner) : spelling.alone(column, list);
+      for (const part of parts) {
+        if (typeof part === 'string') this.append(part);
+        else this.visitNode(part);
+      }
+    }
+  })();
 }

@@ -1,6 +1,6 @@
-import { PostgresAdapter, PostgresQueryCompiler, type FunctionNode, type QueryResult } from 'kysely';
+import { PostgresAdapter, PostgresQueryCompiler, type QueryResult } from 'kysely';
 import { quoted, ValueList, type Connection, type RowBatch } from './engine';
-import { spellList, type ListSpelling } from './list-condition';
+import { compilerWithLists, type ListSpelling } from './list-condition';
 import type { Ask } from './postgres-pipeline';
 
 const lists: ListSpelling = {
@@ -17,17 +17,6 @@ const lists: ListSpelling = {
     '::text[]))',
   ],
 };
-
-class Compiler extends PostgresQueryCompiler {
-  protected override visitFunction(node: FunctionNode): void {
-    const parts = spellList(node, lists);
-    if (!parts) return super.visitFunction(node);
-    for (const part of parts) {
-      if (typeof part === 'string') this.append(part);
-      else this.visitNode(part);
-    }
-  }
-}
 
 function toStored(value: unknown): unknown {
   if (value instanceof ValueList) return value.values;
@@ -71,7 +60,7 @@ const MAX_ROWS_UNAWAITED = 500;
 
 export class PostgresConnection implements Connection {
   readonly engine = 'postgres';
-  readonly compiler = new Compiler();
+  readonly compiler = compilerWithLists(PostgresQueryCompiler, lists);
   readonly adapter = new PostgresAdapter();
 
   /** The first failure among the statements that nobody waited for. It aborts the transaction, and so explains the rest. */

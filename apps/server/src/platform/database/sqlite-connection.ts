@@ -1,24 +1,13 @@
 import Sqlite from 'better-sqlite3';
-import { SqliteAdapter, SqliteQueryCompiler, type FunctionNode, type QueryResult } from 'kysely';
+import { SqliteAdapter, SqliteQueryCompiler, type QueryResult } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { quoted, ValueList, type Connection, type RowBatch } from './engine';
-import { spellList, type ListSpelling } from './list-condition';
+import { compilerWithLists, type ListSpelling } from './list-condition';
 
 const lists: ListSpelling = {
   alone: (column, list) => [column, ' in (select value from json_each(', list, '))'],
   under: (column, list, ownerColumn, owner) => [ownerColumn, ' = ', owner, ' and ', ...lists.alone(column, list)],
 };
-
-class Compiler extends SqliteQueryCompiler {
-  protected override visitFunction(node: FunctionNode): void {
-    const parts = spellList(node, lists);
-    if (!parts) return super.visitFunction(node);
-    for (const part of parts) {
-      if (typeof part === 'string') this.append(part);
-      else this.visitNode(part);
-    }
-  }
-}
 
 function toStored(value: unknown): unknown {
   // A JavaScript number would bind as a float, and make the arithmetic around it float too.
@@ -56,7 +45,7 @@ function batchSql({ table, onConflict = '', updateBy }: RowBatch, columns: strin
 
 export class SqliteConnection implements Connection {
   readonly engine = 'sqlite';
-  readonly compiler = new Compiler();
+  readonly compiler = compilerWithLists(SqliteQueryCompiler, lists);
   readonly adapter = new SqliteAdapter();
   readonly sqlite: Sqlite.Database;
   private readonly statements = new LRUCache<string, Statement>({ max: 500 });

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { API_PREFIX } from '@dms/domain/core';
+import compress from '@fastify/compress';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import helmet from 'helmet';
 import type { Endpoint, Services } from '../commands';
@@ -15,6 +16,8 @@ import { rateLimits } from './rate-limits';
 import { serveWebApp } from './web-app';
 
 const MAX_JSON_BYTES = 2 * 1024 * 1024;
+/** Squeezing a page of a list costs more than it saves, but the offline catalog must cross a weak signal. */
+const COMPRESS_FROM_BYTES = 32 * 1024;
 /** The largest upload, over a weak signal. */
 const REQUEST_ARRIVES_WITHIN_MS = 5 * 60_000;
 const FINISH_WITHIN_MS = 25_000;
@@ -72,6 +75,8 @@ export async function createApp({
   // Fastify's plugin for it builds the policy again for each request.
   const secure = helmet({ contentSecurityPolicy: { useDefaults: false, directives: contentPolicy } });
   app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
+
+  await app.register(compress, { threshold: COMPRESS_FROM_BYTES, encodings: ['gzip'], globalDecompression: false });
 
   observe(app, services.database, meters);
   finishRequestsOnClose(app);
