@@ -1,23 +1,5 @@
-import { renameSync, writeFileSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
-import { DAY_MS } from '@dms/domain/core';
-import { button, expect, input, row, test as base, text } from './support';
-
-const preload = fileURLToPath(new URL('support/shifted-clock.cjs', import.meta.url));
-const shiftFile = () => base.info().outputPath('clock-shift');
-
-/** By renaming, so that the server never reads half a number. */
-function shiftClock(days: number) {
-  writeFileSync(`${shiftFile()}.new`, String(days * DAY_MS));
-  renameSync(`${shiftFile()}.new`, shiftFile());
-}
-
-const test = base.extend({
-  settings: async ({ settings }, provide) => {
-    shiftClock(0);
-    await provide({ ...settings, NODE_OPTIONS: `--require ${JSON.stringify(preload)}`, CLOCK_SHIFT_FILE: shiftFile() });
-  },
-});
+import { button, expect, input, row, text } from './support';
+import { shiftClock, testWithClock as test } from './support/clock';
 
 test('one scheme, from its creation to the settled claim', async ({ world, open }) => {
   const company = await open(world.admin, '/schemes', { on: 'desk' });

@@ -1,15 +1,14 @@
 // Installs the package as an operator would, in an empty folder, and runs it: `npm run test:install [-- --git]`.
 import assert from 'node:assert';
-import { execFileSync, spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { execFileSync } from 'node:child_process';
 import { cpSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
 import { invoiceRoutes } from '@dms/domain/receivables';
 import { documentRoutes } from '@dms/domain/documents';
 import { Client, signIn } from '../apps/server/src/client';
 import { DEMO_PASSWORD } from '../apps/server/src/demo/network';
+import { launch } from '../bench/support/launch';
 import { version } from '../package.json';
 
 const folder = mkdtempSync(join(tmpdir(), 'dms-install-'));
@@ -30,19 +29,9 @@ function installTarball() {
   cpSync(addon, join(folder, addon));
 }
 
-async function whileRunning(name: string, check: (url: string) => Promise<void>) {
-  const server = spawn(command, [name], { cwd: folder, env, stdio: ['ignore', 'pipe', 'inherit'] });
-  const exited = once(server, 'exit');
-  try {
-    for await (const line of createInterface(server.stdout)) {
-      const url = /^Listening on (\S+)/.exec(line)?.[1];
-      if (url) return await check(url);
-    }
-    assert.fail(`${name} did not start`);
-  } finally {
-    server.kill();
-    await exited;
-  }
+async function whileRunning(name: 'serve' | 'demo', check: (url: string) => Promise<void>) {
+  const server = await launch(command, name, { cwd: folder, env });
+  await check(server.url).finally(() => server.stop());
 }
 
 try {

@@ -1,11 +1,8 @@
-import { execFile, spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
-import { promisify } from 'node:util';
 import { firstRunSettings } from '../../apps/server/test/support/network';
+import { launch, runToEnd } from '../../bench/support/launch';
 
 const BUNDLE = 'dist/main.js';
 
@@ -28,25 +25,7 @@ export async function startRealServer(
     DMS_WEB_DIR: process.env.DMS_WEB_DIR ?? join(root, 'apps/mobile/dist/web'),
     ...settings,
   };
-  const server = spawn(process.execPath, [BUNDLE, command], {
-    cwd: root,
-    env,
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exited = once(server, 'exit');
-  const url = await new Promise<string>((resolve, reject) => {
-    void exited.then(() => reject(new Error('The server stopped before it listened')));
-    createInterface(server.stdout).on('line', (line) => {
-      const [, address] = /^Listening on (\S+)/.exec(line) ?? [];
-      if (address) resolve(address);
-      else process.stdout.write(`${line}\n`);
-    });
-  });
-
-  async function stop() {
-    server.kill();
-    await exited;
-  }
+  const { url, stop, output } = await launch(BUNDLE, command, { cwd: root, env });
 
   return {
     url,
@@ -54,10 +33,11 @@ export async function startRealServer(
     /** Stops the server, and fails unless stock and money add up. */
     async finish() {
       await stop();
+      for (const logged of output.filter((line) => line.startsWith('{'))) process.stdout.write(`${logged}\n`);
       const DMS_DATA_DIR = command === 'demo' ? join(dataDir, 'demo') : dataDir;
-      await promisify(execFile)(process.execPath, [BUNDLE, 'verify'], { cwd: root, env: { ...env, DMS_DATA_DIR } })
-        .catch(({ stdout, stderr }) => Promise.reject(new Error(`The books do not add up\n${stdout}${stderr}`)))
-        .finally(() => rm(dataDir, { recursive: true }));
+      await runToEnd(BUNDLE, ['verify'], { cwd: root, env: { ...env, DMS_DATA_DIR } }).finally(() =>
+        rm(dataDir, { recursive: true }),
+      );
     },
   };
 }
