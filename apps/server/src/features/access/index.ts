@@ -1,2 +1,3 @@
 export * from './parties';
 export * from './visibility';
+export * from './trade-list';

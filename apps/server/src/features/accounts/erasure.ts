@@ -51,7 +51,7 @@ export const findTraces = {
       .execute();
     const entries = await reader
       .selectFrom('auditEntries')
-      .select('id')
+      .select(['at', 'id'])
       .where('sellerOrgId', '=', user.orgId)
       .where('recordId', '=', id)
       .execute();
@@ -71,7 +71,7 @@ export const eraseUser = preparedCommand(
     if (user.active) throw userRefusals.stillActive();
     await tx.db.updateRows('users', ['id'], [{ id, ...anonymous(id), passwordHash: '', erasedAt: tx.now }]);
     await tx.db.updateRows('idempotencyKeys', ['userId', 'key'], answers);
-    await tx.db.updateRows('auditEntries', ['id'], entries);
+    await tx.db.updateRows('auditEntries', ['at', 'id'], entries);
     await tx.db.deleteFrom('idempotencyKeys').where('userId', '=', id).execute();
     await tx.db.deleteFrom('notifications').where('userId', '=', id).execute();
     await forgetAttempts(tx.db, user);

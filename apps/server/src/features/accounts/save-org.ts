@@ -3,7 +3,8 @@ import { found, formatRupees, phrase, sellerTypeOf, type Input, type OrgType } f
 import type { OrderStatus } from '@dms/domain/orders';
 import type { Command } from '../../platform/commands';
 import { newId } from '../../platform/ids';
-import { actsAs, allowOnly, announce, findOrg, findParties, type OrgRow } from '../access';
+import { orderIsAmong } from '../../schema/unsettled';
+import { actsAs, allowOnly, announce, findOrg, findParties, soldThroughBuyers, type OrgRow } from '../access';
 import { notify } from '../notifications';
 import { findAccount, setCreditTerms } from '../receivables';
 import { getOrg } from './read-orgs';
@@ -41,8 +42,8 @@ async function refuseIfOpen({ db }: Command, side: 'buyerOrgId' | 'sellerOrgId',
   const open = await db
     .selectFrom('orders')
     .select('number')
-    .where(side, '=', id)
-    .where('status', 'in', statuses)
+    .where((eb) => (side === 'sellerOrgId' ? soldThroughBuyers(id) : eb(side, '=', id)))
+    .where(orderIsAmong(statuses))
     .limit(1)
     .executeTakeFirst();
   if (open) throw orgRefusals.hasOpenOrder(open.number);

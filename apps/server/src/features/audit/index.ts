@@ -38,11 +38,9 @@ export function audit(routes: Route[]): Feature {
     endpoints: [
       // Every command writes here, so the log has few indexes. A search may read far back, and so runs in the background.
       action(auditRoutes.list, ({ services, caller, language }, query) => {
-        const { q, userId, recordId, from, to } = query;
+        const { q, userId, recordId } = query;
         const request = { caller, language, query };
-        return q || userId || recordId || from || to
-          ? services.inBackground(search, request)
-          : search.run(services, request);
+        return q || userId || recordId ? services.inBackground(search, request) : search.run(services, request);
       }),
     ],
     tasks: [search],

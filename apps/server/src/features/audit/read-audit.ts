@@ -1,16 +1,39 @@
 import { describeInput, type AuditEntry, type auditRoutes } from '@dms/domain/audit';
 import { addDays, phrase, startOfDate, type Input, type Page } from '@dms/domain/core';
-import { type Reader } from '../../platform/commands';
-import { anyOf, matches, pageBy, pageFrom } from '../../platform/database';
+import { expressionBuilder } from 'kysely';
+import type { Reader } from '../../platform/commands';
+import { anyOf, matches, pageOfAll, wordsOf, type Db } from '../../platform/database';
+import type { Tables } from '../../schema';
 import { ownOrgOr } from '../access';
 import type { Deeds } from './deeds';
 
 export type Query = Input<typeof auditRoutes.list>;
 
-const MAX_SEARCH_WORDS = 8;
 const theServer = phrase('The server', 'सर्वर');
 
-function entriesMatching(deeds: Deeds, { db }: Reader, { q = '', userId, recordId, from, to }: Query) {
+/** Inputs are not searched: a match would tell the other party what they hold. */
+function mentions(deeds: Deeds, db: Db, word: string) {
+  const users = db.selectFrom('users').select('users.id');
+  const named = users.where(matches(word, ['users.name']));
+  const ofNamedOrgs = users.where(
+    'orgId',
+    'in',
+    db
+      .selectFrom('orgs')
+      .select('orgs.id')
+      .where(matches(word, ['orgs.name'])),
+  );
+  const eb = expressionBuilder<Tables, 'auditEntries'>();
+  return eb.or([
+    matches(word, ['label', 'action']),
+    anyOf('action', deeds.mentioning(word)),
+    eb('userId', 'in', named.union(ofNamedOrgs)),
+    eb('recordId', 'in', named),
+  ]);
+}
+
+function pageOfEntries(deeds: Deeds, { db, caller }: Reader, query: Query) {
+  const { q, userId, recordId, from, to } = query;
   let entries = db
     .selectFrom('auditEntries')
     .leftJoin('users as actor', 'actor.id', 'auditEntries.userId')
@@ -18,29 +41,14 @@ function entriesMatching(deeds: Deeds, { db }: Reader, { q = '', userId, recordI
     .leftJoin('users as account', 'account.id', 'recordId')
     .select(['auditEntries.id', 'at', 'action', 'recordId', 'label', 'input', 'account.name as accountName'])
     .select(['actor.name as byName', 'actor.orgId as byOrgId', 'actorOrg.name as byOrgName']);
-  // Inputs are not searched: a match would tell the other party what they hold.
-  const searched = ['label', 'action', 'actor.name', 'actorOrg.name', 'account.name'];
-  for (const word of q.split(/\s+/).filter(Boolean).slice(0, MAX_SEARCH_WORDS))
-    entries = entries.where((eb) => eb.or([matches(word, searched), anyOf('action', deeds.mentioning(word))]));
-  if (userId) entries = entries.where('auditEntries.userId', '=', userId);
+  for (const word of wordsOf(q)) entries = entries.where(mentions(deeds, db, word));
+  if (userId) entries = entries.where('userId', '=', userId);
   if (recordId) entries = entries.where('recordId', '=', recordId);
   if (from) entries = entries.where('at', '>=', startOfDate(from));
   if (to) entries = entries.where('at', '<', startOfDate(addDays(to, 1)));
-  return entries;
-}
-
-/** An organisation's entries as seller and as buyer each come in order from an index, and are merged. */
-async function pageOfEntries(deeds: Deeds, reader: Reader, query: Query) {
-  const entries = entriesMatching(deeds, reader, query);
-  if (reader.caller.role === 'admin' && !query.orgId) return pageBy(entries, query, ['auditEntries.id']);
-  const orgId = ownOrgOr(reader.caller, query.orgId);
-  const oneMore = { ...query, limit: query.limit + 1 };
-  const asSeller = await pageBy(entries.where('sellerOrgId', '=', orgId), oneMore, ['auditEntries.id']);
-  const asBuyer = await pageBy(entries.where('buyerOrgId', '=', orgId).where('sellerOrgId', '!=', orgId), oneMore, [
-    'auditEntries.id',
-  ]);
-  const merged = [...asSeller.items, ...asBuyer.items].sort((a, b) => (a.id < b.id ? 1 : -1));
-  return pageFrom(merged, query.limit, ({ id }) => [id]);
+  const orgId = caller.role === 'admin' && !query.orgId ? undefined : ownOrgOr(caller, query.orgId);
+  const sides = orgId ? [entries.where('sellerOrgId', '=', orgId), entries.where('buyerOrgId', '=', orgId)] : [entries];
+  return pageOfAll(sides, query, ['at', 'auditEntries.id']);
 }
 
 export async function listAudit(deeds: Deeds, reader: Reader, query: Query): Promise<Page<AuditEntry>> {

@@ -1,8 +1,9 @@
 import { found, type Input } from '@dms/domain/core';
 import type { DeliveryDetail, DeliveryLine, deliveryRoutes } from '@dms/domain/deliveries';
 import type { Reader } from '../../platform/commands';
-import { matches, pageBy, type Db } from '../../platform/database';
-import { visibleTrade } from '../access';
+import type { Db } from '../../platform/database';
+import { isInTransit } from '../../schema/unsettled';
+import { pageOfTrade, visibleTrade } from '../access';
 
 const visibleNotes = ({ db, caller }: Reader) =>
   db
@@ -14,12 +15,14 @@ const visibleNotes = ({ db, caller }: Reader) =>
     .where(visibleTrade(caller, 'deliveryNotes'));
 
 export function listDeliveries(reader: Reader, input: Input<typeof deliveryRoutes.list>) {
-  const { orderId, status, direction, q } = input;
-  let notes = visibleNotes(reader).where(matches(q, ['number', 'buyer.name', 'seller.name']));
-  if (orderId) notes = notes.where('orderId', '=', orderId);
-  if (status) notes = notes.where('status', '=', status);
-  if (direction) notes = notes.where(direction === 'incoming' ? 'buyerOrgId' : 'sellerOrgId', '=', reader.caller.orgId);
-  return pageBy(notes, input, ['deliveryNotes.id']);
+  const { orderId, status, direction } = input;
+  const all = reader.db.selectFrom('deliveryNotes');
+  let wanted = orderId ? all.where('id', 'in', all.select('id').where('orderId', '=', orderId)) : all;
+  const areFew = status === 'Dispatched';
+  if (status) wanted = areFew ? wanted.where(isInTransit) : wanted.where('status', '=', status);
+  const callerAs = direction && (direction === 'incoming' ? 'buyerOrgId' : 'sellerOrgId');
+  const list = { table: 'deliveryNotes', wanted, areFew, callerAs, numbers: ['number'] } as const;
+  return pageOfTrade(reader, list, visibleNotes(reader), input);
 }
 
 /** Not authorized. */

@@ -1,8 +1,8 @@
 import { found, type Input } from '@dms/domain/core';
 import type { DisputeDetail, disputeRoutes } from '@dms/domain/disputes';
+import { sql } from 'kysely';
 import type { Reader } from '../../platform/commands';
-import { matches, pageBy } from '../../platform/database';
-import { visibleTrade } from '../access';
+import { pageOfTrade, visibleTrade } from '../access';
 import { findDeliveryLines } from '../deliveries';
 import { indexBy } from '../receivables';
 import { batchKey } from '../stock';
@@ -30,6 +30,8 @@ export async function getDispute(reader: Reader, { id }: { id: string }): Promis
 }
 
 export function listDisputes(reader: Reader, input: Input<typeof disputeRoutes.list>) {
-  const disputes = visibleDisputes(reader).where(matches(input.q, ['note.number', 'buyer.name', 'seller.name']));
-  return pageBy(input.status ? disputes.where('disputes.status', '=', input.status) : disputes, input, ['disputes.id']);
+  const all = reader.db.selectFrom('disputes');
+  const wanted = input.status ? all.where('status', '=', input.status) : all;
+  const numbers = [sql`(select number from "deliveryNotes" where id = "noteId")`];
+  return pageOfTrade(reader, { table: 'disputes', wanted, numbers }, visibleDisputes(reader), input);
 }

@@ -1,10 +1,9 @@
 import { found, type Input } from '@dms/domain/core';
 import { openStatuses, type OrderDetail, type orderRoutes } from '@dms/domain/orders';
-import { expressionBuilder, sql } from 'kysely';
 import type { Reader } from '../../platform/commands';
-import { anyOf, matches, pageBy, type Db } from '../../platform/database';
-import type { Tables } from '../../schema';
-import { visibleTrade } from '../access';
+import { anyOf, type Db } from '../../platform/database';
+import { orderIsAmong } from '../../schema/unsettled';
+import { pageOfTrade, visibleTrade } from '../access';
 
 const visibleOrders = ({ db, caller }: Reader) =>
   db
@@ -14,20 +13,6 @@ const visibleOrders = ({ db, caller }: Reader) =>
     .selectAll('orders')
     .select(['buyer.name as buyerName', 'seller.name as sellerName'])
     .where(visibleTrade(caller, 'orders'));
-
-/** An order's number, with or without its letters, or the name of either party. */
-function matchesSearch({ db, caller }: Reader, q: string) {
-  const eb = expressionBuilder<Tables, 'orders'>();
-  const serial = /^(?:ord-?\s*)?(\d+)$/i.exec(q)?.[1];
-  if (serial) return eb('orders.number', '=', `ORD-${serial}`);
-  // The admin's orders are too many to read through, so its search starts from the partners.
-  if (caller.role !== 'admin') return eb.or([matches(q, ['buyer.name']), matches(q, ['seller.name'])]);
-  const named = db
-    .selectFrom('orgs')
-    .select('orgs.id')
-    .where(matches(q, ['orgs.name']));
-  return eb.or([eb('buyerOrgId', 'in', named), eb('sellerOrgId', 'in', named)]);
-}
 
 function byOrder<Part extends { orderId: string }>(parts: Part[]): (orderId: string) => Part[] {
   const grouped = new Map<string, Part[]>();
@@ -49,15 +34,25 @@ const pricedLinesOf = (db: Db, orderIds: string[]) =>
 
 export async function listOrders(reader: Reader, input: Input<typeof orderRoutes.list>) {
   const { kind, direction, status, open, buyerOrgId, q } = input;
-  let orders = visibleOrders(reader);
-  if (q) orders = orders.where(matchesSearch(reader, q));
-  if (kind) orders = orders.where('kind', '=', sql.lit(kind));
-  if (status) orders = orders.where('status', '=', status);
-  if (open) orders = orders.where('status', 'in', openStatuses);
-  if (buyerOrgId) orders = orders.where('buyerOrgId', '=', buyerOrgId);
-  if (direction)
-    orders = orders.where(direction === 'incoming' ? 'sellerOrgId' : 'buyerOrgId', '=', reader.caller.orgId);
-  const page = await pageBy(orders, input, ['orders.id']);
+  // A search is for an order's number, with or without its letters, or for the name of either party.
+  const serial = /^(?:ord-?\s*)?(\d+)$/i.exec(q ?? '')?.[1];
+  const all = reader.db.selectFrom('orders');
+  let wanted = serial ? all.where('id', '=', all.select('id').where('number', '=', `ORD-${serial}`)) : all;
+  if (kind) wanted = wanted.where('kind', '=', kind);
+  if (status) wanted = wanted.where(orderIsAmong([status]));
+  if (open) wanted = wanted.where(orderIsAmong(openStatuses));
+  if (buyerOrgId) wanted = wanted.where('buyerOrgId', '=', buyerOrgId);
+  const page = await pageOfTrade(
+    reader,
+    {
+      table: 'orders',
+      wanted,
+      areFew: open || (status && status !== 'Delivered'),
+      callerAs: direction && (direction === 'incoming' ? 'sellerOrgId' : 'buyerOrgId'),
+    },
+    visibleOrders(reader),
+    serial ? { ...input, q: undefined } : input,
+  );
   const linesOf = byOrder(input.withLines ? await pricedLinesOf(reader.db, idsOf(page.items)).execute() : []);
   return { ...page, items: page.items.map((order) => ({ ...order, lines: linesOf(order.id) })) };
 }

@@ -7,9 +7,18 @@ import {
   type paymentReportRoutes,
 } from '@dms/domain/receivables';
 import type { Command, Reader } from '../../platform/commands';
-import { matches, pageBy } from '../../platform/database';
 import { newId } from '../../platform/ids';
-import { actsAs, allowOnly, announce, findOrg, lockParties, represents, visibleTrade, type Trade } from '../access';
+import {
+  actsAs,
+  allowOnly,
+  announce,
+  findOrg,
+  lockParties,
+  pageOfTrade,
+  represents,
+  visibleTrade,
+  type Trade,
+} from '../access';
 import { notify, notifyUsers } from '../notifications';
 import { findAccount } from './account';
 import { openBills } from './bills';
@@ -18,31 +27,27 @@ import { recordPayment, refuseFuture } from './record-payment';
 
 const visibleReports = ({ db, caller }: Reader) =>
   db
-    .selectFrom('paymentReports as report')
-    .innerJoin('orgs as buyer', 'buyer.id', 'report.buyerOrgId')
-    .innerJoin('orgs as seller', 'seller.id', 'report.sellerOrgId')
-    .innerJoin('users', 'users.id', 'report.byUserId')
-    .leftJoin('invoices', 'invoices.id', 'report.invoiceId')
-    .selectAll('report')
+    .selectFrom('paymentReports')
+    .innerJoin('orgs as buyer', 'buyer.id', 'paymentReports.buyerOrgId')
+    .innerJoin('orgs as seller', 'seller.id', 'paymentReports.sellerOrgId')
+    .innerJoin('users', 'users.id', 'paymentReports.byUserId')
+    .leftJoin('invoices', 'invoices.id', 'paymentReports.invoiceId')
+    .selectAll('paymentReports')
     .select(['buyer.name as buyerName', 'seller.name as sellerName', 'invoices.number as invoiceNumber'])
     .select(['users.name as reportedByName', 'users.role as reportedByRole'])
-    .where(visibleTrade(caller, 'report'));
+    .where(visibleTrade(caller, 'paymentReports'));
 
 export const getPaymentReport = async (reader: Reader, { id }: { id: string }) =>
-  found(await visibleReports(reader).where('report.id', '=', id).executeTakeFirst());
+  found(await visibleReports(reader).where('paymentReports.id', '=', id).executeTakeFirst());
 
 export function listPaymentReports(reader: Reader, input: Input<typeof paymentReportRoutes.list>) {
-  const { status, direction, buyerOrgId, q } = input;
-  let reports = visibleReports(reader).where(matches(q, ['reference', 'buyer.name', 'seller.name']));
-  if (status) reports = reports.where('report.status', '=', status);
-  if (buyerOrgId) reports = reports.where('report.buyerOrgId', '=', buyerOrgId);
-  if (direction)
-    reports = reports.where(
-      direction === 'received' ? 'report.sellerOrgId' : 'report.buyerOrgId',
-      '=',
-      reader.caller.orgId,
-    );
-  return pageBy(reports, input, ['report.id']);
+  const { status, direction, buyerOrgId } = input;
+  let wanted = reader.db.selectFrom('paymentReports');
+  if (status) wanted = wanted.where('status', '=', status);
+  if (buyerOrgId) wanted = wanted.where('buyerOrgId', '=', buyerOrgId);
+  const callerAs = direction && (direction === 'received' ? 'sellerOrgId' : 'buyerOrgId');
+  const list = { table: 'paymentReports', wanted, callerAs, numbers: ['reference'] } as const;
+  return pageOfTrade(reader, list, visibleReports(reader), input);
 }
 
 /** A shop and its rep may both report one cheque. Only a reference tells that from a second payment. */

@@ -3,6 +3,7 @@ import { ageBands, exposureOf, type Account, type accountRoutes, type Ageing } f
 import { sql, type SqlBool } from 'kysely';
 import type { Reader } from '../../platform/commands';
 import { anyOf, matches, pageBy, total } from '../../platform/database';
+import { isUnpaid } from '../../schema/unsettled';
 import { actsAs, allowOnly, findParties, ownOrgOr, retailersOf, type Trade } from '../access';
 import { findAccount, isHeldForOverdue } from './account';
 import { openBills } from './bills';
@@ -20,8 +21,6 @@ function ageingColumns(today: string) {
   });
   return [...bands, sumWhere(sql`invoices."dueDate" < ${today}`).as('overdue')];
 }
-
-const isUnpaid = sql<SqlBool>`invoices.balance > 0`;
 
 /** The ageing of each of these accounts. */
 async function ageingOf({ db, today }: Reader, accounts: Trade[]) {

@@ -1,8 +1,9 @@
 import { found, type Input } from '@dms/domain/core';
 import { invoiceStatusOn, type InvoiceDetail, type invoiceRoutes } from '@dms/domain/receivables';
 import type { Reader } from '../../platform/commands';
-import { matches, pageBy, total, type Row } from '../../platform/database';
-import { findOrg, visibleTrade } from '../access';
+import { total, unindexed, type Db, type Row } from '../../platform/database';
+import { isUnpaid } from '../../schema/unsettled';
+import { findOrg, pageOfTrade, visibleTrade } from '../access';
 import { findAccount } from './account';
 
 const visibleInvoices = ({ db, caller }: Reader) =>
@@ -57,13 +58,20 @@ export async function getInvoice(reader: Reader, { id }: { id: string }): Promis
   };
 }
 
-export async function listInvoices(reader: Reader, input: Input<typeof invoiceRoutes.list>) {
-  const { orderId, direction, status, orgId, productId, batchNo, from, to, q } = input;
-  const { today, caller } = reader;
-  let invoices = visibleInvoices(reader)
-    .innerJoin('orgs as buyer', 'buyer.id', 'buyerOrgId')
-    .innerJoin('orgs as seller', 'seller.id', 'sellerOrgId')
-    .where(matches(q, ['number', 'buyer.name', 'seller.name']));
+type Filters = Input<typeof invoiceRoutes.list>;
+
+/** An order's bills are those of its delivery notes, and the debit notes of their disputes. */
+function billsOfOrder(db: Db, orderId: string) {
+  const notes = db.selectFrom('deliveryNotes').where('orderId', '=', orderId);
+  const disputed = notes.innerJoin('disputes', 'noteId', 'deliveryNotes.id').select('debitNoteId as id');
+  return db.selectFrom(disputed.unionAll(notes.select('invoiceId as id')).as('bill')).select('bill.id');
+}
+
+const areUnpaid = ({ status }: Filters) => status !== undefined && status !== 'Paid';
+
+function invoicesMatching({ db, today }: Reader, input: Filters) {
+  const { orderId, status, productId, batchNo, from, to } = input;
+  let invoices = db.selectFrom('invoices');
   if (productId)
     invoices = invoices.where(({ exists, selectFrom }) =>
       exists(
@@ -74,15 +82,32 @@ export async function listInvoices(reader: Reader, input: Input<typeof invoiceRo
           .$if(batchNo !== undefined, (lines) => lines.where('batchNo', '=', batchNo ?? '')),
       ),
     );
-  if (orderId) invoices = invoices.where('orderId', '=', orderId);
-  if (direction) invoices = invoices.where(direction === 'sales' ? 'sellerOrgId' : 'buyerOrgId', '=', caller.orgId);
-  if (orgId) invoices = invoices.where((eb) => eb('buyerOrgId', '=', orgId).or('sellerOrgId', '=', orgId));
-  if (from) invoices = invoices.where('date', '>=', from);
-  if (to) invoices = invoices.where('date', '<=', to);
-  if (status) invoices = invoices.where('balance', status === 'Paid' ? '=' : '>', 0);
+  if (orderId) invoices = invoices.where('id', 'in', billsOfOrder(db, orderId));
+  const date = areUnpaid(input) ? unindexed('date') : 'date';
+  if (from) invoices = invoices.where(date, '>=', from);
+  if (to) invoices = invoices.where(date, '<=', to);
+  if (status) invoices = areUnpaid(input) ? invoices.where(isUnpaid) : invoices.where('balance', '=', 0);
   if (status === 'Overdue') invoices = invoices.where('dueDate', '<', today);
   if (status === 'Unpaid' || status === 'PartlyPaid')
     invoices = invoices.where('dueDate', '>=', today).where('paid', status === 'Unpaid' ? '=' : '>', 0);
-  const page = await pageBy(invoices, input, ['invoices.id']);
-  return { ...page, items: page.items.map((invoice) => asOf(today, invoice)) };
+  return invoices;
+}
+
+export async function listInvoices(reader: Reader, input: Filters) {
+  const { direction, orgId } = input;
+  const page = await pageOfTrade(
+    reader,
+    {
+      table: 'invoices',
+      wanted: invoicesMatching(reader, input),
+      areFew: areUnpaid(input),
+      byDate: true,
+      callerAs: direction && (direction === 'sales' ? 'sellerOrgId' : 'buyerOrgId'),
+      withOrgId: orgId,
+      numbers: ['number'],
+    },
+    visibleInvoices(reader),
+    input,
+  );
+  return { ...page, items: page.items.map((invoice) => asOf(reader.today, invoice)) };
 }

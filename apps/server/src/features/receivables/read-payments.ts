@@ -1,8 +1,8 @@
 import { found, type Input } from '@dms/domain/core';
 import type { paymentRoutes } from '@dms/domain/receivables';
 import type { Reader } from '../../platform/commands';
-import { matches, pageBy, total, type Db, type Row } from '../../platform/database';
-import { visibleTrade } from '../access';
+import { total, type Db, type Row } from '../../platform/database';
+import { pageOfTrade, visibleTrade } from '../access';
 
 const visiblePayments = ({ db, caller }: Reader) =>
   db
@@ -43,16 +43,13 @@ export async function getPayment(reader: Reader, { id }: { id: string }) {
 }
 
 export async function listPayments(reader: Reader, input: Input<typeof paymentRoutes.list>) {
-  const { direction, mode, from, to, q } = input;
-  let payments = visiblePayments(reader)
-    .innerJoin('orgs as buyer', 'buyer.id', 'buyerOrgId')
-    .innerJoin('orgs as seller', 'seller.id', 'sellerOrgId')
-    .where(matches(q, ['number', 'reference', 'buyer.name', 'seller.name']));
-  if (direction)
-    payments = payments.where(direction === 'received' ? 'sellerOrgId' : 'buyerOrgId', '=', reader.caller.orgId);
-  if (mode) payments = payments.where('mode', '=', mode);
-  if (from) payments = payments.where('date', '>=', from);
-  if (to) payments = payments.where('date', '<=', to);
-  const page = await pageBy(payments, input, ['payments.id']);
+  const { direction, mode, from, to } = input;
+  let wanted = reader.db.selectFrom('payments');
+  if (mode) wanted = wanted.where('mode', '=', mode);
+  if (from) wanted = wanted.where('date', '>=', from);
+  if (to) wanted = wanted.where('date', '<=', to);
+  const callerAs = direction && (direction === 'received' ? 'sellerOrgId' : 'buyerOrgId');
+  const list = { table: 'payments', wanted, byDate: true, callerAs, numbers: ['number', 'reference'] } as const;
+  const page = await pageOfTrade(reader, list, visiblePayments(reader), input);
   return { ...page, items: page.items.map(named) };
 }

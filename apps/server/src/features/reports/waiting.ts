@@ -4,16 +4,17 @@ import { waiting, type Waiting } from '@dms/domain/reports';
 import { nearExpiryUntil } from '@dms/domain/stock';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Reader } from '../../platform/commands';
-import { retailersOf } from '../access';
+import { isInTransit, orderIsAmong } from '../../schema/unsettled';
+import { retailersOf, soldThroughBuyers } from '../access';
 
 const count = <Schema, From extends keyof Schema>(rows: SelectQueryBuilder<Schema, From, object>) =>
   rows.select(sql<number>`count(*)`.as('count'));
 
 function queuesOf({ db, caller, today }: Reader) {
-  const orders = (...statuses: OrderStatus[]) => db.selectFrom('orders').where('status', 'in', statuses);
+  const orders = (...statuses: OrderStatus[]) => db.selectFrom('orders').where(orderIsAmong(statuses));
   const asSeller = {
-    ordersToApprove: count(orders('Placed').where('sellerOrgId', '=', caller.orgId)),
-    ordersToDispatch: count(orders('Approved', 'PartlyDispatched').where('sellerOrgId', '=', caller.orgId)),
+    ordersToApprove: count(orders('Placed').where(soldThroughBuyers(caller.orgId))),
+    ordersToDispatch: count(orders('Approved', 'PartlyDispatched').where(soldThroughBuyers(caller.orgId))),
     paymentsToConfirm: count(
       db.selectFrom('paymentReports').where('sellerOrgId', '=', caller.orgId).where('status', '=', 'Reported'),
     ),
@@ -41,7 +42,7 @@ function queuesOf({ db, caller, today }: Reader) {
     ),
     ordersWithSeller: count(orders('Placed').where('buyerOrgId', '=', caller.orgId)),
     deliveriesToReceive: count(
-      db.selectFrom('deliveryNotes').where('buyerOrgId', '=', caller.orgId).where('status', '=', 'Dispatched'),
+      db.selectFrom('deliveryNotes').where('buyerOrgId', '=', caller.orgId).where(isInTransit),
     ),
   };
   switch (caller.role) {

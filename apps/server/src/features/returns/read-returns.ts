@@ -1,8 +1,8 @@
 import { found, type Input } from '@dms/domain/core';
 import type { GoodsReturn, Returnable, ReturnDetail, returnRoutes } from '@dms/domain/returns';
+import { sql } from 'kysely';
 import type { Reader } from '../../platform/commands';
-import { matches, pageBy } from '../../platform/database';
-import { visibleTrade } from '../access';
+import { pageOfTrade, visibleTrade } from '../access';
 import { findProducts } from '../catalog';
 import { findBatches } from '../stock';
 import { returnableBatches } from './valuation';
@@ -34,19 +34,13 @@ export async function getReturn(reader: Reader, { id }: { id: string }): Promise
 }
 
 export function listReturns(reader: Reader, input: Input<typeof returnRoutes.list>) {
-  const { status, direction, invoiceId, q } = input;
-  let returns = visibleReturns(reader).where(
-    matches(q, ['returns.number', 'billNumber', 'creditNotes.number', 'buyer.name', 'seller.name']),
-  );
-  if (status) returns = returns.where('returns.status', '=', status);
-  if (invoiceId) returns = returns.where('returns.invoiceId', '=', invoiceId);
-  if (direction)
-    returns = returns.where(
-      direction === 'incoming' ? 'returns.sellerOrgId' : 'returns.buyerOrgId',
-      '=',
-      reader.caller.orgId,
-    );
-  return pageBy(returns, input, ['returns.id']);
+  const { status, direction, invoiceId } = input;
+  let wanted = reader.db.selectFrom('returns');
+  if (status) wanted = wanted.where('status', '=', status);
+  if (invoiceId) wanted = wanted.where('invoiceId', '=', invoiceId);
+  const callerAs = direction && (direction === 'incoming' ? 'sellerOrgId' : 'buyerOrgId');
+  const numbers = ['number', 'billNumber', sql`(select number from "creditNotes" where id = "creditNoteId")`];
+  return pageOfTrade(reader, { table: 'returns', wanted, callerAs, numbers }, visibleReturns(reader), input);
 }
 
 export async function getReturnable({ db, caller }: Reader, { id }: { id: string }): Promise<Returnable> {

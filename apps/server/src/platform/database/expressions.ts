@@ -1,23 +1,27 @@
 import { expressionBuilder, sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 
-type Operand = string | Expression<unknown>;
-const operand = (value: Operand) => (typeof value === 'string' ? sql.ref(value) : value);
+export type Operand = string | Expression<unknown>;
+export const operand = (value: Operand) => (typeof value === 'string' ? sql.ref(value) : value);
 
 /** A sum that is 0 over no rows. */
 export const total = (value: Operand): RawBuilder<number> => sql<number>`coalesce(sum(${operand(value)}), 0)`;
 
+/** A text column's value, in a form that keeps the database from choosing an index for it. */
+export const unindexed = (column: string): RawBuilder<string> => sql<string>`(${sql.ref(column)} || '')`;
+
 const MAX_SEARCH_WORDS = 8;
 
+export const wordsOf = (search = ''): string[] => search.split(/\s+/).filter(Boolean).slice(0, MAX_SEARCH_WORDS);
+
 /** Each word of a search is somewhere in one of the columns, whatever its case. An empty search matches all. */
-export function matches(search: string | undefined, columns: string[]): Expression<SqlBool> {
+export function matches(search: string | undefined, columns: readonly Operand[]): Expression<SqlBool> {
   const eb = expressionBuilder();
-  const words = search?.split(/\s+/).filter(Boolean).slice(0, MAX_SEARCH_WORDS) ?? [];
   return eb.and(
-    words.map((word) => {
+    wordsOf(search).map((word) => {
       const pattern = `%${word.replace(/[\\%_]/g, '\\$&')}%`;
       return eb.or(
         columns.map(
-          (column) => sql<SqlBool>`lower(${sql.ref(column)}) like lower(cast(${pattern} as text)) escape '\\'`,
+          (column) => sql<SqlBool>`lower(${operand(column)}) like lower(cast(${pattern} as text)) escape '\\'`,
         ),
       );
     }),

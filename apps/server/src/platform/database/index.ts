@@ -5,10 +5,10 @@ import type { Database } from './engine';
 export type { Db, NewRow, Row, TableName } from './db';
 export { isDiskFull, isOutage, isUniqueViolation, type Database } from './engine';
 export { copyTables } from './copy';
-export { matches, total } from './expressions';
+export { matches, total, unindexed, wordsOf, type Operand } from './expressions';
 export { anyOf } from './list-condition';
 export { migrate } from './migrate';
-export { pageBy, pageFrom, readCursor } from './paging';
+export { pageBy, pageFrom, pageOfAll, readCursor } from './paging';
 export { prepared } from './prepared';
 
 /** A PostgreSQL, or else a SQLite file. */

@@ -9,18 +9,19 @@ import {
   type SqlBool,
 } from 'kysely';
 import { ValueList } from './engine';
+import { operand, type Operand } from './expressions';
 
 /**
  * `column in (…)`, for any number of values. `under` adds an equality on the column before it in a key. Written apart,
  * PostgreSQL may read all the rows of that owner, since a plan made once does not know a large owner from a small one.
  */
 export const anyOf = (
-  column: string,
+  column: Operand,
   values: readonly string[],
   under?: [column: string, value: string],
 ): Expression<SqlBool> =>
   expressionBuilder().fn<SqlBool>('anyOf', [
-    sql.ref(column),
+    operand(column),
     sql.val(new ValueList(values)),
     ...(under ? [sql.ref(under[0]), sql.val(under[1])] : []),
   ]);

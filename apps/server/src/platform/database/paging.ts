@@ -22,16 +22,14 @@ export function pageFrom<Item>(rows: Item[], limit: number, positionOf: (item: I
   return { items, nextCursor: hasMore ? Buffer.from(JSON.stringify(positionOf(last))).toString('base64url') : null };
 }
 
-/**
- * One page of a query, by key. `columns` are text, unique together, and selected under their own names:
- * `orders.id` as `id`.
- */
-export async function pageBy<Schema, From extends keyof Schema, Item>(
+type Direction = 'asc' | 'desc';
+
+function rowsOfPage<Schema, From extends keyof Schema, Item>(
   query: SelectQueryBuilder<Schema, From, Item>,
   { limit, cursor }: PageRequest,
   columns: string[],
-  direction: 'asc' | 'desc' = 'desc',
-): Promise<Page<Item>> {
+  direction: Direction,
+): Promise<Item[]> {
   const refs = columns.map((column) => sql.ref(column));
   let paged = query.limit(limit + 1);
   for (const ref of refs) paged = paged.orderBy(ref, direction);
@@ -40,6 +38,38 @@ export async function pageBy<Schema, From extends keyof Schema, Item>(
     const beyond = sql.raw(direction === 'asc' ? '>' : '<');
     paged = paged.where(sql<SqlBool>`(${sql.join(refs)}) ${beyond} (${sql.join(after)})`);
   }
-  const names = columns.map((column) => column.slice(column.indexOf('.') + 1) as keyof Item);
-  return pageFrom((await paged.execute()) as Item[], limit, (item) => names.map((name) => item[name]));
+  return paged.execute() as Promise<Item[]>;
+}
+
+const positionIn =
+  <Item>(columns: string[]) =>
+  (item: Item) =>
+    columns.map((column) => item[column.slice(column.indexOf('.') + 1) as keyof Item]);
+
+/**
+ * One page of a query, by key. `columns` are text, unique together, and selected under their own names:
+ * `orders.id` as `id`.
+ */
+export const pageBy = async <Schema, From extends keyof Schema, Item>(
+  query: SelectQueryBuilder<Schema, From, Item>,
+  request: PageRequest,
+  columns: string[],
+  direction: Direction = 'desc',
+): Promise<Page<Item>> =>
+  pageFrom(await rowsOfPage(query, request, columns, direction), request.limit, positionIn(columns));
+
+/**
+ * One page of several queries together, newest first, by columns that hold dates and ids. Each can follow an index of
+ * its own, where one query with `or` would sort all its rows.
+ */
+export async function pageOfAll<Schema, From extends keyof Schema, Item>(
+  queries: SelectQueryBuilder<Schema, From, Item>[],
+  request: PageRequest,
+  columns: string[],
+): Promise<Page<Item>> {
+  const positionOf = positionIn<Item>(columns);
+  const pages = await Promise.all(queries.map((query) => rowsOfPage(query, request, columns, 'desc')));
+  const byPosition = new Map(pages.flat().map((row) => [positionOf(row).join(' '), row]));
+  const rows = [...byPosition].sort(([a], [b]) => (a < b ? 1 : -1)).map(([, row]) => row);
+  return pageFrom(rows, request.limit, positionOf);
 }

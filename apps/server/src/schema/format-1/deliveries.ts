@@ -20,9 +20,9 @@ export const deliveryTables = {
     {
       indexes: [
         { on: ['orderId'] },
-        { on: ['buyerOrgId', 'id'] },
-        { on: ['sellerOrgId', 'id'] },
-        { on: ['buyerOrgId', 'status'] },
+        { on: ['buyerOrgId', 'id', 'number'] },
+        { on: ['sellerOrgId', 'id', 'buyerOrgId', 'number'] },
+        { on: ['buyerOrgId', 'status', 'id', 'sellerOrgId'], where: "status = 'Dispatched'" },
       ],
     },
   ),

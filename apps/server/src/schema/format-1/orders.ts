@@ -27,11 +27,9 @@ export const orderTables = {
     {
       indexes: [
         { on: ['number'], unique: true },
-        { on: ['buyerOrgId', 'id'] },
-        { on: ['sellerOrgId', 'id'] },
-        { on: ['sellerOrgId', 'status'] },
-        { on: ['buyerOrgId', 'status'] },
-        { on: ['kind', 'id'], where: "kind = 'primary'" },
+        { on: ['buyerOrgId', 'id', 'kind'] },
+        { on: ['sellerOrgId', 'id', 'kind', 'buyerOrgId'] },
+        { on: ['buyerOrgId', 'status', 'id', 'sellerOrgId'], where: "status != 'Delivered'" },
       ],
       checks: ['"openValue" >= 0', '"notesInTransit" >= 0'],
     },

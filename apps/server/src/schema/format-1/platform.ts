@@ -18,7 +18,11 @@ export const platformTables = {
       buyerOrgId: nullable(text),
       input: json<unknown>(),
     },
-    { indexes: [{ on: ['sellerOrgId', 'id'] }, { on: ['buyerOrgId', 'id'] }], wide: true },
+    {
+      key: ['at', 'id'],
+      indexes: [{ on: ['sellerOrgId', 'at', 'id'] }, { on: ['buyerOrgId', 'at', 'id'] }],
+      wide: true,
+    },
   ),
   jobRuns: table({ name: text, doneSlot: text, leasedUntil: instant }, { key: ['name'] }),
 };

@@ -53,6 +53,11 @@ const goods = {
 };
 const scheme = { schemeId: nullable(text), schemeCost: int };
 const onAccount: Index<'buyerOrgId' | 'sellerOrgId'> = { on: ['buyerOrgId', 'sellerOrgId'], where: 'unapplied > 0' };
+/** Each party's documents in the order of its list, with what a search reads. */
+const byParty = <Name extends string>(...searched: Name[]): Index<keyof typeof trade | 'date' | 'id' | Name>[] => [
+  { on: ['sellerOrgId', 'date', 'id', 'buyerOrgId', ...searched] },
+  { on: ['buyerOrgId', 'date', 'id', 'sellerOrgId', ...searched] },
+];
 const paid = { amount: int, mode: oneOf<PaymentMode>(), reference: text, date };
 const zero = initially<number>(0, int);
 
@@ -114,10 +119,9 @@ export const receivableTables = {
     },
     {
       indexes: [
-        { on: ['sellerOrgId', 'id'] },
-        { on: ['buyerOrgId', 'id'] },
-        { on: ['buyerOrgId', 'date'] },
-        { on: ['buyerOrgId', 'sellerOrgId', 'dueDate', 'balance', 'date'], where: 'balance > 0' },
+        { on: ['date', 'id', 'number'] },
+        ...byParty('number'),
+        { on: ['buyerOrgId', 'sellerOrgId', 'dueDate', 'balance', 'date', 'paid', 'id'], where: 'balance > 0' },
       ],
       checks: ['balance between 0 and amount', 'paid >= 0'],
       wide: true,
@@ -158,7 +162,7 @@ export const receivableTables = {
       ...parties,
     },
     {
-      indexes: [{ on: ['invoiceId'] }, { on: ['sellerOrgId', 'id'] }, { on: ['buyerOrgId', 'id'] }, onAccount],
+      indexes: [{ on: ['invoiceId'] }, ...byParty('number'), onAccount],
       checks: ['unapplied between 0 and amount'],
       wide: true,
     },
@@ -179,7 +183,7 @@ export const receivableTables = {
       ...parties,
     },
     {
-      indexes: [{ on: ['sellerOrgId', 'id'] }, { on: ['buyerOrgId', 'id'] }, onAccount],
+      indexes: [{ on: ['date', 'id', 'number', 'reference'] }, ...byParty('number', 'reference', 'mode'), onAccount],
       checks: ['unapplied between 0 and amount'],
       wide: true,
     },
@@ -197,7 +201,7 @@ export const receivableTables = {
       reason: nullable(text),
       paymentId: nullable(text),
     },
-    { indexes: [{ on: ['sellerOrgId', 'status', 'id'] }, { on: ['buyerOrgId', 'id'] }] },
+    { indexes: [{ on: ['sellerOrgId', 'id'] }, { on: ['sellerOrgId', 'status', 'id'] }, { on: ['buyerOrgId', 'id'] }] },
   ),
   accountAdjustments: table({
     id: text,

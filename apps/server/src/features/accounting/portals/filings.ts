@@ -2,8 +2,8 @@ import { portalRefusals, type portalRoutes, type PortalState, type TaxDocumentSu
 import { found, Refusal, type Input } from '@dms/domain/core';
 import * as z from 'zod';
 import { Download, type Command, type Reader } from '../../../platform/commands';
-import { anyOf, matches, pageBy } from '../../../platform/database';
-import { actsAs, allowOnly, announce, findParties } from '../../access';
+import { anyOf } from '../../../platform/database';
+import { actsAs, allowOnly, announce, findParties, pageOfTrade } from '../../access';
 import { findFullDocuments, findTaxDocuments, supplyOf, type TaxDocument } from '../../documents';
 import { eInvoiceJson, whyNoEInvoice } from './e-invoice';
 import { eWayBillJson, eWayBillNeed } from './e-way-bill';
@@ -22,20 +22,12 @@ const summaryOf = (document: TaxDocument, hasIrn: boolean): TaxDocumentSummary =
   eInvoice: hasIrn ? 'registered' : whyNoEInvoice(document, supplyOf(document).buyerGstin) ? 'none' : 'pending',
 });
 
-export async function listTaxDocuments({ db, caller }: Reader, input: Input<typeof portalRoutes.list>) {
-  const { book, q, from = '', to = '9999' } = input;
-  const page = await pageBy(
-    db
-      .selectFrom(db.selectFrom(book).select(['id', 'number', 'date', 'sellerOrgId', 'buyerOrgId']).as('document'))
-      .innerJoin('orgs', 'orgs.id', 'document.buyerOrgId')
-      .select('document.id')
-      .where('document.sellerOrgId', '=', caller.orgId)
-      .where('document.date', '>=', from)
-      .where('document.date', '<=', to)
-      .where(matches(q, ['document.number', 'orgs.name'])),
-    input,
-    ['document.id'],
-  );
+export async function listTaxDocuments(reader: Reader, input: Input<typeof portalRoutes.list>) {
+  const { db } = reader;
+  const { book, from = '', to = '9999' } = input;
+  const wanted = db.selectFrom(book).where('date', '>=', from).where('date', '<=', to);
+  const list = { table: book, wanted, byDate: true, callerAs: 'sellerOrgId', numbers: ['number'] } as const;
+  const page = await pageOfTrade(reader, list, db.selectFrom(book).select('id'), input);
   const ids = page.items.map(({ id }) => id);
   const documents = await findTaxDocuments(db, ids);
   const irns = await db.selectFrom('eInvoices').select('documentId').where(anyOf('documentId', ids)).execute();
