@@ -1,3 +1,4 @@
+import { incentiveRuleRoutes } from '@dms/domain/incentives';
 import { button, expect, input, row, text } from './support';
 import { shiftClock, testWithClock as test } from './support/clock';
 
@@ -31,4 +32,21 @@ test('the admin starts a rule, a shop watches its way to the slab, and is paid',
   await later.getByRole('dialog').getByRole('button', { name: 'Record payout' }).click();
   await expect(text(later, 'Paid on')).toBeVisible();
   await expect(row(await open(await world.signIn('retailer'), '/incentives'), '₹20.00')).toContainText('Paid');
+});
+
+test('the admin approves and pays a whole month at once', async ({ world, open }) => {
+  const slabs = [{ from: 1, kind: 'percent' as const, value: 200 }];
+  await world.admin.call(incentiveRuleRoutes.create, { name: 'Reward', orgTypes: ['retailer'], slabs });
+  await world.delivered({ soap: 10 });
+  await world.delivered({ soap: 5 }, await world.addPartner('retailer'));
+
+  shiftClock(32);
+  const admin = await open(await world.signIn('admin'), '/incentives', { on: 'desk' });
+  await expect(text(admin, '₹30.00 for 2 partners')).toBeVisible();
+  await button(admin, 'Approve all').click();
+  await admin.getByRole('dialog').getByRole('button', { name: 'Approve all' }).click();
+  await button(admin, 'Pay all').click();
+  await input(admin, 'Reference').fill('NEFT 42');
+  await admin.getByRole('dialog').getByRole('button', { name: 'Pay all' }).click();
+  for (const amount of ['₹20.00', '₹10.00']) await expect(row(admin, amount)).toContainText('Paid');
 });

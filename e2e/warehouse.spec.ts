@@ -1,5 +1,6 @@
 import { addDays } from '@dms/domain/core';
 import { returnRoutes } from '@dms/domain/returns';
+import { stockRoutes } from '@dms/domain/stock';
 import { stockBatch } from '../apps/server/test/support/batches';
 import { button, choose, expect, expectAccessible, input, row, test, text } from './support';
 
@@ -53,9 +54,18 @@ test('one batch, from production to recall', async ({ world, open }) => {
     .click();
   await expect(row(admin, 'Mutha Distributors')).toContainText(/3 cs$/);
 
+  await test.step('the distributor sends up what it holds, not all that it was billed', async () => {
+    await distributor.call(stockRoutes.writeOff, { lines: [{ productId, batchNo: 'G7', qty: 2 }] });
+    await seller.goto('/recalls');
+    await row(seller, 'Ghee').click();
+    await button(seller, 'Return to the seller').click();
+    await row(seller, 'Deccan Stockists').click();
+    await expect(input(seller, 'Pieces of Ghee G7 returned')).toHaveValue('2 cs + 10');
+  });
+
   for (const [taker, { invoiceId }, qty] of [
-    [superStockist, toDistributor, 36],
-    [world.admin, toStockist, 60],
+    [superStockist, toDistributor, 34],
+    [world.admin, toStockist, 58],
   ] as const)
     await taker.call(returnRoutes.record, {
       id: invoiceId,

@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { productRoutes } from '@dms/domain/catalog';
+import { beatRoutes } from '@dms/domain/field';
 import { importLimits, importRoutes } from '@dms/domain/imports';
 import { incentiveRuleRoutes } from '@dms/domain/incentives';
 import { invoiceRoutes } from '@dms/domain/receivables';
@@ -166,6 +167,18 @@ it('issues logins to the sales reps in a sheet of partners', async () => {
     ['Not a rep,Rep,Pune,admin', 'User ID'],
   ] as const)
     expect((await previewOf(admin, 'partners', rep(row))).problems[0]).toMatchObject({ column });
+});
+
+it("takes each shop's visit days from a sheet of partners, and from its own export", async () => {
+  const { admin, rep } = await openWorld();
+  const sheet = (days: string) => `Name,Type,Seller,Beat day\nGanesh Kirana,Retailer,Mutha Distributors,${days}`;
+  expect(await imported(admin, 'partners', sheet('THURS / Monday & शनिवार'))).toMatchObject({ changed: 1 });
+  expect(await rep.all(beatRoutes.list, { q: 'Ganesh' })).toMatchObject([{ weekdays: ['mon', 'thu', 'sat'] }]);
+  expect(await previewOf(admin, 'partners', await fileAt(admin, '/exports/lists/partners', 'hi'))).toMatchObject({
+    changed: 0,
+    refused: 0,
+  });
+  expect((await previewOf(admin, 'partners', sheet('Monthly'))).problems).toMatchObject([{ column: 'Beat day' }]);
 });
 
 it('brings in a network in any order, and gives its passwords once', async () => {

@@ -16,6 +16,17 @@ export const weekdayNames: Record<Weekday, Phrase> = {
   sun: phrase('Sun', 'रवि'),
 };
 
+export const weekdaysInWords = (days: readonly Weekday[]): Phrase =>
+  phrase(days.map((day) => weekdayNames[day].en).join(', '), days.map((day) => weekdayNames[day].hi).join(', '));
+
+/** Reads "Mon, Thu", "monday/thursday" or "सोमवार", into the week's order. */
+export function parseWeekdays(text: string): Weekday[] | undefined {
+  const named = (text.toLowerCase().match(/[^\s,;/&+.]+/g) ?? []).map((word) =>
+    weekdays.find((day) => new RegExp(`^(${day}(s|rs?|(s|nes|rs|ur)?day)?|${weekdayNames[day].hi}(वार)?)$`).test(word)),
+  );
+  return named.length === 0 || named.includes(undefined) ? undefined : weekdays.filter((day) => named.includes(day));
+}
+
 export const weekdayOf = (date: string): Weekday => weekdays[(new Date(date).getUTCDay() + 6) % 7] as Weekday;
 
 const shopBeats = z.object({

@@ -169,6 +169,7 @@ const partners = {
   ),
   creditLimit: column(phrase('Credit limit', 'क्रेडिट सीमा'), 'money', field.paise, 'limit, cr limit'),
   creditDays: column(phrase('Credit days', 'उधार के दिन'), 'count', creditDays, 'credit period, cr days'),
+  beat: column(phrase('Visit days', 'विज़िट के दिन'), 'text', anyName, 'visit day, beat day, beat days'),
   kycVerified: column(phrase('KYC verified', 'KYC सत्यापित'), 'flag', z.boolean(), 'kyc, verified'),
   person: column(
     phrase('Contact person', 'संपर्क व्यक्ति'),

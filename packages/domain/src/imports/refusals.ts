@@ -66,6 +66,8 @@ export const rowProblems = {
     'Write super stockist, distributor, retailer or sales rep',
     'सुपर स्टॉकिस्ट, डिस्ट्रीब्यूटर, रिटेलर या सेल्स प्रतिनिधि लिखें',
   ),
+  notWeekdays: phrase('Write weekdays, such as Mon, Thu', 'हफ़्ते के दिन लिखें, जैसे सोम, गुरु'),
+  onlyShopsHaveBeats: phrase('Only a retailer is visited on a beat', 'बीट पर केवल रिटेलर होते हैं'),
   notAState: (text: string) => phrase(`${text} is not a state or its code`, `${text} कोई राज्य या उसका कोड नहीं है`),
   changeOnItsPage: phrase(
     "This differs from the record. Change it on the partner's page",

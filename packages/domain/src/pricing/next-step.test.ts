@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { nextStepOf, type Offer } from '.';
+import { mostWithin, nextStepOf, type Offer } from '.';
 
 const free: Offer = { id: 'a', name: 'a', type: 'buyXgetY', slabs: [{ minQty: 10, value: 0, freeQty: 1 }] };
 const percent = (...slabs: [minQty: number, value: number][]): Offer => ({
@@ -23,4 +23,9 @@ it('points to the next slab, and to nothing beyond the last', () => {
 
 it('does not point to a scheme that would lose to another', () => {
   expect(nextStepOf([free, percent([1, 2_000])], 8, 100)).toBeUndefined();
+});
+
+it('lowers a line until its free pieces fit the stock too', () => {
+  const line = { qty: 30, price: 100, taxRateBps: 0, offers: [free] };
+  expect([99, 22, 21, 10, 0].map((available) => mostWithin(line, available))).toEqual([30, 20, 19, 9, 0]);
 });

@@ -2,7 +2,9 @@ import { formatDate, formatRupees, phrase, refusals } from '../core';
 
 export const stockRefusals = refusals(409, {
   notEnoughStock: (name: string, available: number) =>
-    phrase(`Only ${available} of ${name} available`, `${name} के केवल ${available} नग उपलब्ध हैं`),
+    available === 0
+      ? phrase(`${name} is out of stock`, `${name} स्टॉक में नहीं है`)
+      : phrase(`Only ${available} of ${name} available`, `${name} के केवल ${available} नग उपलब्ध हैं`),
   belowZero: (name: string, onHand: number) =>
     phrase(`Only ${onHand} of ${name} on hand`, `${name} के केवल ${onHand} नग स्टॉक में हैं`),
   notThatManyUnsaleable: (name: string, unsaleable: number) =>

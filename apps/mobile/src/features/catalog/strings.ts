@@ -11,6 +11,7 @@ export const useText = defineStrings('catalog', {
   hsn: ['HSN', 'HSN'],
   mrp: ['MRP', 'MRP'],
   caseSize: ['Pieces in a case', 'एक पेटी में नग'],
+  caseOf: ['Case of', 'पेटी में'],
   category: ['Category', 'श्रेणी'],
   onSale: ['On sale', 'बिक्री में'],
   withdrawn: ['Withdrawn', 'हटाया गया'],

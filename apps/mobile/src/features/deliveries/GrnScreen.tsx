@@ -1,7 +1,7 @@
 import { deliveryRefusals, deliveryRoutes, type DeliveryDetail, type DeliveryLine } from '@dms/domain/deliveries';
 import { useState } from 'react';
 import { replace, useCommand, useFormat, useMe, useParams, useRead } from '../../platform';
-import { Actions, Banner, Board, Button, Field, Inline, Input, LinesList, Loaded, Stack, Text } from '../../ui';
+import { Actions, Banner, Board, Button, Chip, Field, Inline, Input, LinesList, Loaded, Stack, Text } from '../../ui';
 import { PhotoField } from '../uploads';
 import { useText } from './strings';
 import { useGoodsColumns } from './useGoodsColumns';
@@ -40,16 +40,18 @@ function GrnForm({ note }: { note: DeliveryDetail }) {
 
   function explanation(line: DeliveryLine) {
     const [key, name] = [lineKey(line), lineName(line)];
+    const explain = (reason: string) => setReasons((before) => ({ ...before, [key]: reason }));
     const error = wasTried && lacksReason(line) ? f.phrase(deliveryRefusals.shortageNeedsReason().sentence) : undefined;
     return (
       <Stack gap="sm">
         <Field label={t('shortage')} error={error}>
-          <Input
-            label={t('reasonOf', { name })}
-            value={reasons[key] ?? ''}
-            onChangeText={(reason) => setReasons((before) => ({ ...before, [key]: reason }))}
-          />
+          <Input label={t('reasonOf', { name })} value={reasons[key] ?? ''} onChangeText={explain} />
         </Field>
+        <Inline wrap gap="sm">
+          {[t('missing'), t('damaged')].map((reason) => (
+            <Chip key={reason} label={reason} selected={reasons[key] === reason} onPress={() => explain(reason)} />
+          ))}
+        </Inline>
         <Inline gap="lg">
           <Stack grow>
             <Text variant="small">{t('refusedHint', { missing: f.pieces(missingOf(line), line.caseSize) })}</Text>

@@ -67,6 +67,8 @@ export const useText = defineStrings('deliveries', {
   receivedOf: ['Pieces of {{name}} received', '{{name}} के मिले नग'],
   reasonOf: ['Why {{name}} is short', '{{name}} कम क्यों है'],
   shortage: ['Reason for the shortage', 'कमी का कारण'],
+  missing: ['Missing', 'नहीं आया'],
+  damaged: ['Damaged', 'टूटा-फूटा'],
   photo: ['Photo', 'फ़ोटो'],
   dispatch: ['Dispatch and invoice', 'भेजें और बिल बनाएँ'],
   dispatchHint: [

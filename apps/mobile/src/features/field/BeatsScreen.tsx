@@ -1,6 +1,6 @@
 import { orgRoutes } from '@dms/domain/accounts';
 import { limits } from '@dms/domain/core';
-import { beatRoutes, weekdayNames, weekdays, type ShopBeats } from '@dms/domain/field';
+import { beatRoutes, weekdayNames, weekdays, weekdaysInWords, type ShopBeats } from '@dms/domain/field';
 import { useState } from 'react';
 import { useCommonText, useFormat, useMe, useRead } from '../../platform';
 import { FormDialog, MultiSelectField, RecordList, useCommandForm, type Option } from '../../ui';
@@ -50,7 +50,7 @@ export default function BeatsScreen() {
           { title: t('territory'), cell: (shop) => shop.territory, phone: isAdmin ? 'subtitle' : 'hidden' },
           {
             title: t('visitOn'),
-            cell: (shop) => shop.weekdays.map((day) => f.phrase(weekdayNames[day])).join(', ') || t('noDays'),
+            cell: (shop) => f.phrase(weekdaysInWords(shop.weekdays)) || t('noDays'),
             flex: 2,
           },
         ]}

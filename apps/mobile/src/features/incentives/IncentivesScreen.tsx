@@ -1,6 +1,7 @@
 import { incentiveRoutes, incentiveStatuses, incentiveStatusNames } from '@dms/domain/incentives';
 import { navigate, useCommonText, useFormat, useMe, useRead } from '../../platform';
 import { Board, RecordList } from '../../ui';
+import { MonthsDue } from './MonthsDue';
 import { IncentiveShield, Progress } from './parts';
 import { useText } from './strings';
 
@@ -8,7 +9,8 @@ export default function IncentivesScreen() {
   const t = useText();
   const common = useCommonText();
   const f = useFormat();
-  const isAdmin = useMe().role === 'admin';
+  const { role, staff } = useMe();
+  const isAdmin = role === 'admin';
   const { data: month } = useRead(incentiveRoutes.summary, {});
   return (
     <RecordList
@@ -26,6 +28,7 @@ export default function IncentivesScreen() {
         month && (
           <>
             <Board label={t('earnedIn', { month: f.period(month.period) })} value={f.rupees(month.earned)} />
+            {isAdmin && !staff && <MonthsDue months={month.unpaid} />}
             {month.rules.map((rule) => (
               <Progress key={rule.ruleId} rule={rule} open />
             ))}

@@ -1,5 +1,5 @@
 import { canMove, orderRefusals, orderRoutes, type OrderDetail } from '@dms/domain/orders';
-import { priceOrder } from '@dms/domain/pricing';
+import { mostWithin, priceOrder } from '@dms/domain/pricing';
 import { sumBy } from '@dms/domain/core';
 import { useRef, useState } from 'react';
 import { goBack, messageOf, useCommand, useCommonText, useFormat, useParams, useRead } from '../../platform';
@@ -48,8 +48,16 @@ function Lowering({ order }: { order: OrderDetail }) {
   const freeOf = (line: Line) => (repriced.lines.find(({ productId }) => productId === line.productId) ?? line).freeQty;
   useLeaveGuard(lowered.length > 0, () => isApproved.current);
 
+  const availableOf = (line: Line) => stock?.find(line.productId)?.available ?? Infinity;
+  const short = order.lines.filter((line) => qtyOf(line) + freeOf(line) > availableOf(line));
+  const lowerToStock = () =>
+    setTyped({
+      ...typed,
+      ...Object.fromEntries(short.map((line) => [line.productId, mostWithin(line, availableOf(line))])),
+    });
+
   function warningOn(line: Line) {
-    const available = stock?.find(line.productId)?.available ?? Infinity;
+    const available = availableOf(line);
     if (qtyOf(line) > line.qty) return f.phrase(orderRefusals.moreThanAsked(line.qty).sentence);
     return qtyOf(line) + freeOf(line) > available
       ? t('onlyAvailable', { pieces: f.pieces(available, line.caseSize) })
@@ -103,6 +111,7 @@ function Lowering({ order }: { order: OrderDetail }) {
         <Stack gap="sm">
           {approve.error ? <Banner tone="bad" message={messageOf(approve.error)} /> : <OfflineNotice />}
           <Actions>
+            {short.length > 0 && <Button label={t('lowerToStock')} onPress={lowerToStock} />}
             <Button
               kind="next"
               label={t('approveLowered')}

@@ -4,6 +4,7 @@ import { orderChannelNames, orderRoutes, orderStatusNames, type OrderDetail } fr
 import { navigate, useCommonText, useFormat, useOnline, useParams, useRead, type ReadState } from '../../platform';
 import { Banner, Board, LinesList, Loaded, Row, Section, Stack, Timeline } from '../../ui';
 import { NoteShield } from '../deliveries';
+import { useBilledQuantity } from '../receivables';
 import { OrderActions } from './OrderActions';
 import { useOrdersCopy } from './ordersCopy';
 import { OrderShield } from './OrderShield';
@@ -22,6 +23,7 @@ export function OrderView({ id }: { id: string }) {
   const t = useText();
   const common = useCommonText();
   const f = useFormat();
+  const quantityOf = useBilledQuantity();
   const query = useOrder(id);
   const notes = useRead(deliveryRoutes.list, { orderId: id, limit: limits.pageSize }).data?.items ?? [];
   return (
@@ -50,7 +52,9 @@ export function OrderView({ id }: { id: string }) {
                 <Timeline
                   steps={order.timeline.map(({ status, at, byName, note }) => ({
                     title: f.phrase(orderStatusNames[status]),
-                    detail: [f.instant(at), byName, note].filter(Boolean).join(' · '),
+                    detail: [f.instant(at), byName, note && status === 'Placed' ? t('overridden', { note }) : note]
+                      .filter(Boolean)
+                      .join(' · '),
                     state: status === 'Rejected' || status === 'Cancelled' ? 'stopped' : 'done',
                   }))}
                 />
@@ -85,10 +89,7 @@ export function OrderView({ id }: { id: string }) {
             },
             {
               title: common('quantity'),
-              cell: ({ qty, freeQty, caseSize }) =>
-                freeQty > 0
-                  ? common('plusFree', { qty: f.pieces(qty, caseSize), free: freeQty })
-                  : f.pieces(qty, caseSize),
+              cell: (line) => quantityOf(line),
               phone: 'fact',
               align: 'right',
             },

@@ -14,6 +14,8 @@ export const useText = defineStrings('orders', {
   between: ['{{buyer}} from {{seller}}', '{{buyer}}, {{seller}} से'],
   price: ['Price', 'दाम'],
   sent: ['Sent', 'भेजा'],
+  overridden: ['Past the credit check: {{note}}', 'उधार की जाँच के बावजूद: {{note}}'],
+  lowerToStock: ['Lower to what is in stock', 'स्टॉक जितना कर दें'],
   timeline: ['Timeline', 'अब तक'],
   notes: ['Delivery notes', 'डिलीवरी नोट'],
   short: ['Stock reserved for this order is no longer there', 'इस ऑर्डर के लिए रोका गया स्टॉक अब नहीं है'],

@@ -29,6 +29,7 @@ import {
 } from '../../ui';
 import { PrintButton } from '../documents';
 import { useBatchText } from './useBatchText';
+import { useBilledQuantity } from './useBilledQuantity';
 import { PaymentDialog, WriteOffDialog } from './dialogs';
 import { Settlements } from './Settlements';
 import { InvoiceShield } from './shields';
@@ -92,6 +93,7 @@ function Invoice({ invoice, query }: { invoice: InvoiceDetail; query: ReadState 
   const common = useCommonText();
   const f = useFormat();
   const batchText = useBatchText();
+  const quantityOf = useBilledQuantity();
   const { orgId, staff } = useMe();
   const [dialog, setDialog] = useState<'pay' | 'writeOff'>();
   const close = () => setDialog(undefined);
@@ -164,10 +166,7 @@ function Invoice({ invoice, query }: { invoice: InvoiceDetail; query: ReadState 
             : []),
           {
             title: common('quantity'),
-            cell: ({ qty, freeQty, caseSize }) =>
-              freeQty > 0
-                ? common('plusFree', { qty: f.pieces(qty, caseSize), free: f.count(freeQty) })
-                : f.pieces(qty, caseSize),
+            cell: (line) => quantityOf(line),
             phone: 'fact',
             align: 'right',
           },

@@ -11,6 +11,7 @@ import { defineFeature } from '../../platform';
 
 export { useBillingGate } from './BillingGate';
 export { useBatchText } from './useBatchText';
+export { useBilledQuantity } from './useBilledQuantity';
 export { usePartyColumn } from './usePartyColumn';
 
 declare global {

@@ -1,7 +1,7 @@
-import { businessDate } from '@dms/domain/core';
+import { businessDate, limits } from '@dms/domain/core';
 import { invoiceRoutes } from '@dms/domain/receivables';
 import { returnRoutes, type Returnable } from '@dms/domain/returns';
-import { hasExpired } from '@dms/domain/stock';
+import { hasExpired, stockRoutes, type StockBatch } from '@dms/domain/stock';
 import { navigate, replace, useCommand, useCommonText, useFormat, useMe, useParams, useRead } from '../../platform';
 import { Actions, askReason, Board, Button, EmptyState, LinesList, Loaded, RecordList, Text } from '../../ui';
 import { lineKey, useGoodsColumns, useKeepTyped } from '../deliveries';
@@ -14,17 +14,27 @@ interface Narrowing {
   batchNo?: string;
 }
 
-function ReturnForm({ id, bill, productId, batchNo }: { id: string; bill: Returnable } & Narrowing) {
+/** A batch that is sent back from the shelf starts at what is spoilt of it, or else at all that is held. */
+function startOf(
+  line: Returnable['lines'][number],
+  held: StockBatch | undefined,
+): Pick<EditableLine, 'qty' | 'condition'> {
+  const isHeld = held !== undefined && lineKey(held) === lineKey(line);
+  const qty = isHeld ? Math.min(line.left, held.unsaleable || held.onHand) || null : null;
+  if (line.recalled) return { qty, condition: 'recalled' };
+  if (hasExpired(line.expiry, businessDate(new Date()))) return { qty, condition: 'expired' };
+  return { qty, condition: isHeld && held.unsaleable > 0 ? 'damaged' : 'saleable' };
+}
+
+function ReturnForm({ id, bill, held }: { id: string; bill: Returnable; held?: StockBatch }) {
   const t = useText();
   const f = useFormat();
   const isSeller = bill.sellerOrgId === useMe().orgId;
-  const today = businessDate(new Date());
   const offered = bill.lines.map((line): EditableLine => ({
     ...line,
     key: lineKey(line),
     most: line.left,
-    qty: line.productId === productId && line.batchNo === batchNo ? line.left : null,
-    condition: line.recalled ? 'recalled' : hasExpired(line.expiry, today) ? 'expired' : 'saleable',
+    ...startOf(line, held),
   }));
   const { columns, lines, areValid, set, isChanged } = useReturnLines(offered);
   const leave = useKeepTyped(isChanged);
@@ -83,10 +93,16 @@ function ReturnForm({ id, bill, productId, batchNo }: { id: string; bill: Return
   );
 }
 
-function AgainstInvoice({ id, ...narrowing }: { id: string } & Narrowing) {
+function AgainstInvoice({ id, productId, batchNo }: { id: string } & Narrowing) {
+  const shelf = useRead(
+    stockRoutes.batches,
+    { productId, limit: limits.pageSize },
+    { enabled: productId !== undefined },
+  );
+  const held = productId ? shelf.data?.items.find((batch) => batch.batchNo === batchNo) : undefined;
   return (
     <Loaded query={useRead(returnRoutes.returnable, { id })}>
-      {(bill) => <ReturnForm id={id} bill={bill} {...narrowing} />}
+      {(bill) => <ReturnForm id={id} bill={bill} held={held} />}
     </Loaded>
   );
 }
@@ -96,14 +112,16 @@ function BillChooser(narrowing: Narrowing) {
   const common = useCommonText();
   const f = useFormat();
   const { role, staff } = useMe();
+  // Goods are named by whoever holds them and is sending them up.
+  const onlyBuys = role === 'retailer' || staff || narrowing.productId !== undefined;
   const books = [
-    ...(role === 'retailer' || staff ? [] : [{ value: 'sales', label: t('incoming') }]),
+    ...(onlyBuys ? [] : [{ value: 'sales', label: t('incoming') }]),
     ...(role === 'admin' ? [] : [{ value: 'purchases', label: t('outgoing') }]),
   ];
   const [first] = books;
   return (
     <RecordList
-      name="billsToReturn"
+      name={onlyBuys ? 'ownBillsToReturn' : 'billsToReturn'}
       route={invoiceRoutes.list}
       request={{ ...narrowing, direction: first?.value === 'sales' ? 'sales' : 'purchases' }}
       filters={books.length > 1 ? [{ name: 'direction', label: t('view'), kind: 'tabs', options: books }] : []}

@@ -1,7 +1,7 @@
 import { found, type Input } from '@dms/domain/core';
 import { weekdays, type beatRoutes, type ShopBeats } from '@dms/domain/field';
 import type { Command, Reader } from '../../platform/commands';
-import { anyOf, matches, pageBy } from '../../platform/database';
+import { anyOf, matches, pageBy, type Db } from '../../platform/database';
 
 /** A rep's shops, or all for the admin. No territory means no shops. */
 export function visibleShops({ db, caller }: Reader) {
@@ -11,6 +11,13 @@ export function visibleShops({ db, caller }: Reader) {
 
 export const announceVisits = (tx: Command, territory: string | null) =>
   tx.changed('visits', territory ? ['admins', `territory:${territory}`] : ['admins']);
+
+/** Gives a look-up of each of these shops' days. */
+export async function findBeats(db: Db, shopIds: string[]) {
+  const beats = await db.selectFrom('beats').selectAll().where(anyOf('shopOrgId', shopIds)).execute();
+  const planned = new Set(beats.map((beat) => beat.shopOrgId + beat.weekday));
+  return (shopId: string) => weekdays.filter((day) => planned.has(shopId + day));
+}
 
 export async function listBeats(reader: Reader, input: Input<typeof beatRoutes.list>) {
   const { weekday, territory, q } = input;
@@ -25,21 +32,28 @@ export async function listBeats(reader: Reader, input: Input<typeof beatRoutes.l
       ),
     );
   const page = await pageBy(shops, input, ['name', 'id'], 'asc');
-  const beats = await reader.db
-    .selectFrom('beats')
-    .selectAll()
+  const daysOf = await findBeats(
+    reader.db,
+    page.items.map(({ id }) => id),
+  );
+  return { ...page, items: page.items.map((shop) => ({ ...shop, weekdays: daysOf(shop.id) })) };
+}
+
+/** Replaces the days of these shops, which must be locked. */
+export async function replaceBeats({ db }: Command, shops: Pick<ShopBeats, 'id' | 'weekdays'>[]): Promise<void> {
+  await db
+    .deleteFrom('beats')
     .where(
       anyOf(
         'shopOrgId',
-        page.items.map(({ id }) => id),
+        shops.map(({ id }) => id),
       ),
     )
     .execute();
-  const planned = new Set(beats.map((beat) => beat.shopOrgId + beat.weekday));
-  return {
-    ...page,
-    items: page.items.map((shop) => ({ ...shop, weekdays: weekdays.filter((day) => planned.has(shop.id + day)) })),
-  };
+  await db.insertRows(
+    'beats',
+    shops.flatMap(({ id, weekdays: days }) => days.map((weekday) => ({ shopOrgId: id, weekday }))),
+  );
 }
 
 export async function setBeat(tx: Command, { id, weekdays: wanted }: Input<typeof beatRoutes.set>): Promise<ShopBeats> {
@@ -48,11 +62,7 @@ export async function setBeat(tx: Command, { id, weekdays: wanted }: Input<typeo
     await visibleShops(tx).select(['id', 'name', 'territory']).where('id', '=', id).executeTakeFirst(),
   );
   const days = weekdays.filter((day) => wanted.includes(day));
-  await tx.db.deleteFrom('beats').where('shopOrgId', '=', id).execute();
-  await tx.db.insertRows(
-    'beats',
-    days.map((weekday) => ({ shopOrgId: id, weekday })),
-  );
+  await replaceBeats(tx, [{ id, weekdays: days }]);
   tx.concerns({ id, label: shop.name });
   announceVisits(tx, shop.territory);
   return { ...shop, weekdays: days };

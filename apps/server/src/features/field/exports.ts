@@ -1,5 +1,5 @@
 import { phrase } from '@dms/domain/core';
-import { beatRoutes, targetRoutes, visitOutcomeNames, visitRoutes, weekdayNames } from '@dms/domain/field';
+import { beatRoutes, targetRoutes, visitOutcomeNames, visitRoutes, weekdaysInWords } from '@dms/domain/field';
 import { listExport } from '../../platform/commands';
 import { listBeats } from './beats';
 import { reportTerritories } from './targets';
@@ -19,11 +19,7 @@ export const fieldExports = [
     {
       header: phrase('Days', 'दिन'),
       kind: 'text',
-      value: ({ weekdays }) =>
-        phrase(
-          weekdays.map((day) => weekdayNames[day].en).join(', '),
-          weekdays.map((day) => weekdayNames[day].hi).join(', '),
-        ),
+      value: ({ weekdays }) => weekdaysInWords(weekdays),
     },
   ]),
   listExport('visits', visitRoutes.list, listVisits, [

@@ -6,6 +6,8 @@ import { reportTerritories, setTarget } from './targets';
 import { readToday } from './today';
 import { endWithoutOrder, listVisits, recordOrderVisit } from './visits';
 
+export { findBeats, replaceBeats } from './beats';
+
 export const field: Feature = {
   endpoints: [
     query(beatRoutes.list, listBeats),

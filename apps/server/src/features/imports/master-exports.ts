@@ -1,12 +1,14 @@
 import { orgRoutes, orgTypeNames, type Org } from '@dms/domain/accounts';
 import { productRoutes, type Product } from '@dms/domain/catalog';
 import { partnerTypes, phrase, stateNames, type Input } from '@dms/domain/core';
+import { weekdaysInWords } from '@dms/domain/field';
 import { fieldsOf, type CellType, type ImportKind } from '@dms/domain/imports';
 import { listExport, type ExportColumn, type Reader } from '../../platform/commands';
 import { anyOf } from '../../platform/database';
 import { allowOnly } from '../access';
 import { listOrgs } from '../accounts';
 import { listProducts } from '../catalog';
+import { findBeats } from '../field';
 import { groupBy } from '../receivables';
 import type { FieldOf } from './review';
 
@@ -69,7 +71,14 @@ async function listWithLogins(reader: Reader, input: Input<typeof orgRoutes.list
     .orderBy('id')
     .execute();
   const usersOf = groupBy(users, ({ orgId }) => orgId);
-  return { ...page, items: page.items.map((org) => ({ ...org, user: usersOf.get(org.id)?.[0] })) };
+  const daysOf = await findBeats(
+    reader.db,
+    page.items.map(({ id }) => id),
+  );
+  return {
+    ...page,
+    items: page.items.map((org) => ({ ...org, user: usersOf.get(org.id)?.[0], days: daysOf(org.id) })),
+  };
 }
 
 type ItemOf<List extends (...inputs: never[]) => Promise<{ items: unknown[] }>> = Awaited<
@@ -124,6 +133,7 @@ export const masterExports = [
       phone: (row) => row.phone,
       creditLimit: (row) => row.creditLimit,
       creditDays: (row) => row.creditDays,
+      beat: (row) => weekdaysInWords(row.days),
       kycVerified: (row) => yesOrNo(row.kycStatus === 'Approved'),
       person: (row) => row.user?.name,
       login: (row) => row.user?.login,

@@ -1,5 +1,6 @@
 import { gstinStateProblem } from '@dms/domain/accounts';
 import { stateNames, type Address } from '@dms/domain/core';
+import { parseWeekdays, type Weekday } from '@dms/domain/field';
 import { importNotes, nameKeyOf, rowProblems, tidy } from '@dms/domain/imports';
 import type { OrgRow } from '../../access';
 import type { Entry, Review } from '../review';
@@ -25,6 +26,15 @@ export function territoryAsSpelt(territories: Map<string, string>, typed: string
   const spelt = territories.get(nameKeyOf(typed)) ?? typed;
   territories.set(nameKeyOf(typed), spelt);
   return spelt;
+}
+
+/** The days on which a row says that its shop is visited, where they are not those on record. */
+export function newBeatOf(entry: Entry<'partners'>, review: Review<'partners'>, { type }: OrgRow, onRecord: Weekday[]) {
+  const { beat } = entry.values;
+  if (!beat) return undefined;
+  if (type !== 'retailer') return review.refuse(entry, 'beat', rowProblems.onlyShopsHaveBeats);
+  const days = parseWeekdays(beat) ?? review.refuse(entry, 'beat', rowProblems.notWeekdays);
+  return String(days) === String(onRecord) ? undefined : days;
 }
 
 /** A row's details over those on record. A blank cell leaves its field alone. */

@@ -4,11 +4,12 @@ import { importNotes, importRefusals, nameKeyOf, rowProblems, Unreadable } from 
 import type { Db } from '../../../platform/database';
 import { newId } from '../../../platform/ids';
 import type { OrgRow } from '../../access';
+import { findBeats, replaceBeats } from '../../field';
 import { groupBy, setCreditTerms } from '../../receivables';
 import type { Entry, Planner } from '../review';
 import { Directory, namesARep, tierNamed } from './directory';
 import { Logins } from './logins';
-import { detailsOver, territoryAsSpelt } from './partner-details';
+import { detailsOver, newBeatOf, territoryAsSpelt } from './partner-details';
 import { planRep } from './reps';
 
 const editable = ['name', 'gstin', 'address', 'phone', 'territory'] as const;
@@ -48,6 +49,7 @@ export const planPartners: Planner<'partners'> = async (reader, review) => {
     ]),
   );
   const territories = await territoriesInUse(db);
+  const daysOf = await findBeats(db, [...onRecord.keys()]);
   const logins = await Logins.load(db, review);
 
   const rows: Row[] = [];
@@ -88,6 +90,7 @@ export const planPartners: Planner<'partners'> = async (reader, review) => {
   const created: NewOrg[] = [];
   const changed: Partial<OrgRow>[] = [];
   const terms: Parameters<typeof setCreditTerms>[1] = [];
+  const beats: Parameters<typeof replaceBeats>[1] = [];
   // Sellers come first, so that a file can hold a whole network in any order.
   for (const row of partnerTypes.flatMap((tier) => rows.filter(({ type }) => type === tier))) {
     const { entry, type, name } = row;
@@ -134,6 +137,7 @@ export const planPartners: Planner<'partners'> = async (reader, review) => {
     const hasNewTerms = creditLimit !== account?.creditLimit || creditDays !== account.creditDays;
     const hasNewDetails = before && editable.some((field) => after[field] !== before[field]);
     const hasNewLogin = logins.ask(entry, after, type);
+    const weekdays = newBeatOf(entry, review, after, daysOf(after.id));
     if (!before) directory.add(after, login);
     if (review.refusedRows.has(entry.number)) continue;
 
@@ -141,7 +145,11 @@ export const planPartners: Planner<'partners'> = async (reader, review) => {
     if (hasNewDetails)
       changed.push({ id: after.id, ...Object.fromEntries(editable.map((field) => [field, after[field]])) });
     if (hasNewTerms) terms.push({ sellerOrgId: seller.id, buyerOrgId: after.id, creditLimit, creditDays });
-    review.settle(entry, !before ? 'created' : hasNewDetails || hasNewTerms || hasNewLogin ? 'changed' : 'unchanged');
+    if (weekdays) beats.push({ id: after.id, weekdays });
+    review.settle(
+      entry,
+      !before ? 'created' : hasNewDetails || hasNewTerms || hasNewLogin || weekdays ? 'changed' : 'unchanged',
+    );
   }
   for (const entry of reps) {
     const { territory } = entry.values;
@@ -156,11 +164,13 @@ export const planPartners: Planner<'partners'> = async (reader, review) => {
       await tx.db.lock('orgs', [
         ...changed.flatMap(({ id }) => id ?? []),
         ...terms.map(({ buyerOrgId }) => buyerOrgId),
+        ...beats.map(({ id }) => id),
       ]);
       if ((await countOrgs(tx.db)) !== onRecord.size) throw importRefusals.changedMeanwhile();
       await tx.db.insertRows('orgs', created);
       await tx.db.updateRows('orgs', ['id'], changed);
       await setCreditTerms(tx, terms);
+      await replaceBeats(tx, beats);
       tx.changed('partners', ['everyone']);
       if (changed.length > 0)
         for (const topic of ['me', 'schemes'] as const)
