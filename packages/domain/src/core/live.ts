@@ -59,5 +59,6 @@ export const socketGreeting = z.object({ token: z.string().max(200), language: z
 
 export type LiveMessage =
   | { type: 'ready' }
-  | { type: 'changed'; topics: Topic[] }
+  /** With `spreadMs`, a crowd heard it, and each of them reads again at a random moment within that time. */
+  | { type: 'changed'; topics: Topic[]; spreadMs?: number }
   | { type: 'notification'; id: string; title: string; body: string; data: { kind: NotificationKind; refId: string } };

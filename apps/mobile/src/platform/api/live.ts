@@ -25,6 +25,7 @@ export function followChanges(token: string, language: Language): () => void {
   let reconnect: ReturnType<typeof setTimeout> | undefined;
   let isRefetching = false;
   let changed = new Set<Topic>();
+  const putOff = new Set<ReturnType<typeof setTimeout>>();
 
   // Waiting for each round matters on a slow link, where a new round would cancel the last before it had arrived.
   async function refetchChanged() {
@@ -38,6 +39,11 @@ export function followChanges(token: string, language: Language): () => void {
     isRefetching = false;
   }
 
+  function follow(topics: Topic[]) {
+    for (const topic of topics) changed.add(topic);
+    if (!isRefetching) void refetchChanged();
+  }
+
   function receive(message: LiveMessage) {
     if (message.type === 'notification') return listeners.forEach((listener) => listener(message));
     if (message.type === 'ready') {
@@ -45,8 +51,13 @@ export function followChanges(token: string, language: Language): () => void {
       // Whatever changed before this moment sent no hint here.
       return void refetchAll();
     }
-    for (const topic of message.topics) changed.add(topic);
-    if (!isRefetching) void refetchChanged();
+    const { topics, spreadMs } = message;
+    if (!spreadMs) return follow(topics);
+    const timer = setTimeout(() => {
+      putOff.delete(timer);
+      follow(topics);
+    }, Math.random() * spreadMs);
+    putOff.add(timer);
   }
 
   function connect() {
@@ -65,6 +76,7 @@ export function followChanges(token: string, language: Language): () => void {
   connect();
   return () => {
     clearTimeout(reconnect);
+    putOff.forEach((timer) => clearTimeout(timer));
     changed.clear();
     socket.onclose = socket.onmessage = null;
     socket.close();

@@ -4,7 +4,7 @@ import type { Reader } from '../../platform/commands';
 import { anyOf, matches, pageOfAll, unindexed, wordsOf, type Operand } from '../../platform/database';
 import type { Tables } from '../../schema';
 import type { Trade } from './parties';
-import { retailersOf, visibleTrade } from './visibility';
+import { retailersOf } from './visibility';
 
 type TradeTable = { [Name in keyof Tables]: Tables[Name] extends Trade & { id: string } ? Name : never }[keyof Tables];
 type Condition = Expression<SqlBool>;
@@ -34,12 +34,22 @@ const parts = ['buyerOrgId', 'sellerOrgId'] as const;
 /** A word in more names than this is common enough to fill a page from the newest documents. */
 const MOST_NAMED = 500;
 
+/** A rep's or a partner's. */
+const accountsOf = ({ db, caller }: Reader) =>
+  db
+    .selectFrom('tradeAccounts')
+    .where(
+      caller.role === 'salesRep'
+        ? eb('buyerOrgId', 'in', retailersOf(caller))
+        : eb.or(parts.map((part) => eb(part, '=', caller.orgId))),
+    );
+
 /** The sides that hold all of a list, or none for the whole network. */
-async function sidesOf({ db, caller }: Reader, callerAs?: keyof Trade, withOrgId?: string) {
+async function sidesOf(reader: Reader, callerAs?: keyof Trade, withOrgId?: string) {
+  const { caller } = reader;
   if (caller.role === 'salesRep') {
     if (callerAs) return [];
-    const accounts = db.selectFrom('tradeAccounts').where('buyerOrgId', 'in', retailersOf(caller));
-    const sellers = await accounts.select(unindexed('sellerOrgId').as('id')).distinct().execute();
+    const sellers = await accountsOf(reader).select(unindexed('sellerOrgId').as('id')).distinct().execute();
     return sellers.map(({ id }): Side => ['sellerOrgId', id]);
   }
   const orgId = caller.role === 'admin' && !callerAs ? withOrgId : caller.orgId;
@@ -47,13 +57,14 @@ async function sidesOf({ db, caller }: Reader, callerAs?: keyof Trade, withOrgId
 }
 
 /** Those of the caller's trading partners whose name holds a word, unless they are many. */
-async function namedBy({ db, caller }: Reader, word: string): Promise<string[] | undefined> {
+async function namedBy(reader: Reader, word: string): Promise<string[] | undefined> {
+  const { db, caller } = reader;
   let orgs = db
     .selectFrom('orgs')
     .select('id')
     .where(matches(word, ['name']));
   if (caller.role !== 'admin') {
-    const accounts = db.selectFrom('tradeAccounts').where(visibleTrade(caller, 'tradeAccounts'));
+    const accounts = accountsOf(reader);
     orgs = orgs.where('id', 'in', accounts.select('buyerOrgId as id').union(accounts.select('sellerOrgId as id')));
   }
   const named = await orgs.limit(MOST_NAMED + 1).execute();
@@ -72,19 +83,23 @@ function hasWord({ word, named }: Word, numbers: readonly Operand[]): Condition 
   return eb.or([...inNames, matches(word, numbers)]);
 }
 
+const hasEvery = (words: Word[], numbers: readonly Operand[]) => eb.and(words.map((word) => hasWord(word, numbers)));
+
 /**
  * The whole network's documents are too many to read through, so a search starts from the partners that a word names.
  * It reads every number only if it holds a digit, and otherwise those of the company's own documents.
  */
-function startsOfSearch({ caller }: Reader, words: Word[], numbers: readonly Operand[]): Condition[] {
+function searchesOfNetwork({ caller }: Reader, words: Word[], numbers: readonly Operand[]): Condition[] {
   const rare = words.find(({ named }) => named);
-  if (!rare?.named) return [eb.and([])];
+  if (!rare?.named) return [hasEvery(words, numbers)];
   const { word, named } = rare;
   const whose = words.some(({ word }) => /\d/.test(word)) ? [] : [eb('sellerOrgId', '=', caller.orgId)];
-  return [
+  const starts = [
     ...(named.length > 0 ? parts.map((part) => anyOf(part, named)) : []),
     ...(numbers.length > 0 ? [eb.and([...whose, matches(word, numbers)])] : []),
   ];
+  const others = words.filter((other) => other !== rare);
+  return starts.map((start) => eb.and([start, hasEvery(others, numbers)]));
 }
 
 const buyersOf = (sellerOrgId: string) =>
@@ -114,12 +129,12 @@ export async function pageOfTrade<
     sidesOf(reader, callerAs, withOrgId),
     Promise.all(wordsOf(request.q).map(async (word) => ({ word, named: await namedBy(reader, word) }))),
   ]);
-  const conditions = words.map((word) => hasWord(word, numbers));
+  const conditions = sides ? [hasEvery(words, numbers)] : [];
   if (caller.role === 'salesRep') conditions.push(eb(unindexed('buyerOrgId'), 'in', retailersOf(caller)));
   if (withOrgId) conditions.push(eb.or(parts.map((part) => eb(unindexed(part), '=', withOrgId))));
   const starts =
     sides?.map(([part, id]) => (areFew && part === 'sellerOrgId' ? soldThroughBuyers(id) : eb(part, '=', id))) ??
-    startsOfSearch(reader, words, numbers);
+    searchesOfNetwork(reader, words, numbers);
 
   const columns = byDate ? ['date', 'id'] : ['id'];
   // An index that gives the order would be preferred to the small one.

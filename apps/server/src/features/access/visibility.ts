@@ -1,5 +1,6 @@
 import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import type { Caller } from '../../platform/commands';
+import { unindexed } from '../../platform/database';
 import type { Tables } from '../../schema';
 
 const eb = expressionBuilder<Tables>();
@@ -13,15 +14,17 @@ export const retailersOf = ({ territory }: Pick<Caller, 'territory'>) =>
     .where('shop.type', '=', 'retailer')
     .where('shop.territory', '=', territory);
 
-/** The rows that a caller may read of any table with `buyerOrgId` and `sellerOrgId`. */
+const isRetailerOf = (rep: Caller, id: string) =>
+  eb.exists(retailersOf(rep).where('shop.id', '=', sql.ref<string>(id)));
+
+/**
+ * The rows that a caller may read of any table with `buyerOrgId` and `sellerOrgId`. It tests rows that are found by
+ * other means, and is spelt so that no plan starts from it and reads the caller's whole history.
+ */
 export function visibleTrade(caller: Caller, table: string): Expression<SqlBool> {
-  const buyer = sql.ref(`${table}.buyerOrgId`);
   if (caller.role === 'admin') return everything;
-  if (caller.role === 'salesRep') return eb(buyer, 'in', retailersOf(caller));
-  const isBuyer = eb(buyer, '=', caller.orgId);
-  return caller.role === 'retailer'
-    ? isBuyer
-    : eb.or([isBuyer, eb(sql.ref(`${table}.sellerOrgId`), '=', caller.orgId)]);
+  if (caller.role === 'salesRep') return isRetailerOf(caller, `${table}.buyerOrgId`);
+  return eb.or(['buyerOrgId', 'sellerOrgId'].map((part) => eb(unindexed(`${table}.${part}`), '=', caller.orgId)));
 }
 
 /** The rows of `orgs` that a caller may read: its own and its buyers, or a rep's retailers. */

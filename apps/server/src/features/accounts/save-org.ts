@@ -3,7 +3,7 @@ import { found, formatRupees, phrase, sellerTypeOf, type Input, type OrgType } f
 import type { OrderStatus } from '@dms/domain/orders';
 import type { Command } from '../../platform/commands';
 import { newId } from '../../platform/ids';
-import { orderIsAmong } from '../../schema/unsettled';
+import { orderIs } from '../../schema/unsettled';
 import { actsAs, allowOnly, announce, findOrg, findParties, soldThroughBuyers, type OrgRow } from '../access';
 import { notify } from '../notifications';
 import { findAccount, setCreditTerms } from '../receivables';
@@ -43,7 +43,7 @@ async function refuseIfOpen({ db }: Command, side: 'buyerOrgId' | 'sellerOrgId',
     .selectFrom('orders')
     .select('number')
     .where((eb) => (side === 'sellerOrgId' ? soldThroughBuyers(id) : eb(side, '=', id)))
-    .where(orderIsAmong(statuses))
+    .where(orderIs(...statuses))
     .limit(1)
     .executeTakeFirst();
   if (open) throw orgRefusals.hasOpenOrder(open.number);

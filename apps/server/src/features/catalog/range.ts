@@ -1,6 +1,7 @@
+import { setImmediate } from 'node:timers/promises';
 import { compareProducts, ProductSearch } from '@dms/domain/catalog';
-import { partnerTypes, type Page, type PageRequest } from '@dms/domain/core';
-import { pageFrom, prepared, readCursor, type Db, type Row } from '../../platform/database';
+import { found, partnerTypes, type Page, type PageRequest } from '@dms/domain/core';
+import { anyOf, pageBy, pageFrom, prepared, readCursor, type Db, type Row } from '../../platform/database';
 import { newId } from '../../platform/ids';
 
 export interface Listing extends Row<'products'> {
@@ -69,17 +70,38 @@ export class Range {
   }
 }
 
-async function loadRange(db: Db, revision: string): Promise<Range> {
-  const products = await db.selectFrom('products').selectAll().execute();
-  const prices = await db.selectFrom('prices').selectAll().where('audience', 'in', partnerTypes).execute();
-  const byId = new Map(
-    products.map((product): [string, Listing] => [product.id, Object.assign(product, { tierPrices: {} })]),
-  );
-  for (const { audience, productId, price } of prices) {
-    const product = byId.get(productId);
-    if (product) product.tierPrices[audience] = price;
+/** Few enough that other requests are served in between. */
+const PRODUCTS_AT_A_TIME = 500;
+
+async function changedSince(db: Db, revision: string): Promise<Listing[]> {
+  const changed = new Map<string, Listing>();
+  const products = db.selectFrom('products').selectAll();
+  for (let cursor: string | null | undefined; cursor !== null; await setImmediate()) {
+    // Only the first page names the revision, or SQLite would start each one there.
+    const rest: typeof products = cursor ? products : products.where('revision', '>', revision);
+    const page = await pageBy(rest, { limit: PRODUCTS_AT_A_TIME, cursor }, ['revision', 'id'], 'asc');
+    for (const product of page.items) changed.set(product.id, Object.assign(product, { tierPrices: {} }));
+    const ids = page.items.map(({ id }) => id);
+    const prices = db.selectFrom('prices').selectAll().where('audience', 'in', partnerTypes);
+    for (const { audience, productId, price } of await prices.where(anyOf('productId', ids)).execute())
+      found(changed.get(productId)).tierPrices[audience] = price;
+    cursor = page.nextCursor;
   }
-  return new Range(revision, [...byId.values()].sort(compareProducts));
+  return [...changed.values()];
+}
+
+/** Products are never deleted, so an earlier range of the same database lacks only what has changed since. */
+async function loadRange(db: Db, revision: string, earlier?: Range): Promise<Range> {
+  const first = await db.selectFrom('products').select('id').orderBy('id').limit(1).executeTakeFirst();
+  const base = earlier && first && earlier.revision <= revision && earlier.find(first.id) ? earlier : undefined;
+  const changed = await changedSince(db, base?.revision ?? '');
+  const ids = new Set(changed.map(({ id }) => id));
+  const kept = base?.all.filter(({ id }) => !ids.has(id)) ?? [];
+  const reached = changed.reduce(
+    (latest, product) => (product.revision > latest ? product.revision : latest),
+    revision,
+  );
+  return new Range(reached, kept.concat(changed).sort(compareProducts));
 }
 
 let held: { revision: string; range: Promise<Range> } | undefined;
@@ -88,7 +110,8 @@ let held: { revision: string; range: Promise<Range> } | undefined;
 export async function currentRange(db: Db): Promise<Range> {
   const revision = await latestRevision(db);
   if (held?.revision !== revision) {
-    const range = loadRange(db, revision);
+    const earlier = Promise.resolve(held?.range).catch(() => undefined);
+    const range = earlier.then((base) => loadRange(db, revision, base));
     held = { revision, range };
     range.catch(() => (held = undefined));
   }

@@ -2,7 +2,7 @@ import { found, type Input } from '@dms/domain/core';
 import type { DeliveryDetail, DeliveryLine, deliveryRoutes } from '@dms/domain/deliveries';
 import type { Reader } from '../../platform/commands';
 import type { Db } from '../../platform/database';
-import { isInTransit } from '../../schema/unsettled';
+import { noteIs } from '../../schema/unsettled';
 import { pageOfTrade, visibleTrade } from '../access';
 
 const visibleNotes = ({ db, caller }: Reader) =>
@@ -18,8 +18,8 @@ export function listDeliveries(reader: Reader, input: Input<typeof deliveryRoute
   const { orderId, status, direction } = input;
   const all = reader.db.selectFrom('deliveryNotes');
   let wanted = orderId ? all.where('id', 'in', all.select('id').where('orderId', '=', orderId)) : all;
-  const areFew = status === 'Dispatched';
-  if (status) wanted = areFew ? wanted.where(isInTransit) : wanted.where('status', '=', status);
+  if (status) wanted = wanted.where(noteIs(status));
+  const areFew = status && status !== 'Received';
   const callerAs = direction && (direction === 'incoming' ? 'buyerOrgId' : 'sellerOrgId');
   const list = { table: 'deliveryNotes', wanted, areFew, callerAs, numbers: ['number'] } as const;
   return pageOfTrade(reader, list, visibleNotes(reader), input);

@@ -2,7 +2,7 @@ import { found, type Input } from '@dms/domain/core';
 import { openStatuses, type OrderDetail, type orderRoutes } from '@dms/domain/orders';
 import type { Reader } from '../../platform/commands';
 import { anyOf, type Db } from '../../platform/database';
-import { orderIsAmong } from '../../schema/unsettled';
+import { orderIs } from '../../schema/unsettled';
 import { pageOfTrade, visibleTrade } from '../access';
 
 const visibleOrders = ({ db, caller }: Reader) =>
@@ -39,8 +39,8 @@ export async function listOrders(reader: Reader, input: Input<typeof orderRoutes
   const all = reader.db.selectFrom('orders');
   let wanted = serial ? all.where('id', '=', all.select('id').where('number', '=', `ORD-${serial}`)) : all;
   if (kind) wanted = wanted.where('kind', '=', kind);
-  if (status) wanted = wanted.where(orderIsAmong([status]));
-  if (open) wanted = wanted.where(orderIsAmong(openStatuses));
+  if (status) wanted = wanted.where(orderIs(status));
+  if (open) wanted = wanted.where(orderIs(...openStatuses));
   if (buyerOrgId) wanted = wanted.where('buyerOrgId', '=', buyerOrgId);
   const page = await pageOfTrade(
     reader,

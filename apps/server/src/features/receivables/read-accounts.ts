@@ -2,7 +2,7 @@ import { addDays, type Input } from '@dms/domain/core';
 import { ageBands, exposureOf, type Account, type accountRoutes, type Ageing } from '@dms/domain/receivables';
 import { sql, type SqlBool } from 'kysely';
 import type { Reader } from '../../platform/commands';
-import { anyOf, matches, pageBy, total } from '../../platform/database';
+import { anyOf, matches, pageBy, total, unindexed } from '../../platform/database';
 import { isUnpaid } from '../../schema/unsettled';
 import { actsAs, allowOnly, findParties, ownOrgOr, retailersOf, type Trade } from '../access';
 import { findAccount, isHeldForOverdue } from './account';
@@ -151,8 +151,9 @@ export const ageCollections = (reader: Reader, input: Input<typeof accountRoutes
     .innerJoin('invoices', (join) =>
       join
         .onRef('invoices.buyerOrgId', '=', 'account.buyerOrgId')
-        .onRef('invoices.sellerOrgId', '=', 'account.sellerOrgId'),
+        .onRef(unindexed('invoices.sellerOrgId'), '=', 'account.sellerOrgId'),
     )
     .select(ageingColumns(reader.today))
+    .where('outstanding', '>', 0)
     .where(isUnpaid)
     .executeTakeFirstOrThrow();

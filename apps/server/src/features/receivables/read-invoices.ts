@@ -1,7 +1,9 @@
 import { found, type Input } from '@dms/domain/core';
 import { invoiceStatusOn, type InvoiceDetail, type invoiceRoutes } from '@dms/domain/receivables';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Reader } from '../../platform/commands';
 import { total, unindexed, type Db, type Row } from '../../platform/database';
+import type { Tables } from '../../schema';
 import { isUnpaid } from '../../schema/unsettled';
 import { findOrg, pageOfTrade, visibleTrade } from '../access';
 import { findAccount } from './account';
@@ -60,17 +62,17 @@ export async function getInvoice(reader: Reader, { id }: { id: string }): Promis
 
 type Filters = Input<typeof invoiceRoutes.list>;
 
-/** An order's bills are those of its delivery notes, and the debit notes of their disputes. */
-function billsOfOrder(db: Db, orderId: string) {
-  const notes = db.selectFrom('deliveryNotes').where('orderId', '=', orderId);
-  const disputed = notes.innerJoin('disputes', 'noteId', 'deliveryNotes.id').select('debitNoteId as id');
-  return db.selectFrom(disputed.unionAll(notes.select('invoiceId as id')).as('bill')).select('bill.id');
+/** The invoices of some delivery notes, and the debit notes of their disputes. */
+function billsOf(db: Db, noteIds: SelectQueryBuilder<Tables, never, { id: string }>) {
+  const invoiced = db.selectFrom('deliveryNotes').select('invoiceId as id').where('id', 'in', noteIds);
+  const disputed = db.selectFrom('disputes').select('debitNoteId as id').where('noteId', 'in', noteIds);
+  return db.selectFrom(disputed.unionAll(invoiced).as('bill')).select('bill.id');
 }
 
 const areUnpaid = ({ status }: Filters) => status !== undefined && status !== 'Paid';
 
-function invoicesMatching({ db, today }: Reader, input: Filters) {
-  const { orderId, status, productId, batchNo, from, to } = input;
+function invoicesMatching({ db, caller, today }: Reader, input: Filters) {
+  const { orderId, direction, status, productId, batchNo, from, to } = input;
   let invoices = db.selectFrom('invoices');
   if (productId)
     invoices = invoices.where(({ exists, selectFrom }) =>
@@ -82,7 +84,16 @@ function invoicesMatching({ db, today }: Reader, input: Filters) {
           .$if(batchNo !== undefined, (lines) => lines.where('batchNo', '=', batchNo ?? '')),
       ),
     );
-  if (orderId) invoices = invoices.where('id', 'in', billsOfOrder(db, orderId));
+  if (orderId)
+    invoices = invoices.where(
+      'id',
+      'in',
+      billsOf(db, db.selectFrom('deliveryNotes').select('id').where('orderId', '=', orderId)),
+    );
+  if (productId && direction === 'sales') {
+    const moves = db.selectFrom('stockEntries').where('orgId', '=', caller.orgId).where('productId', '=', productId);
+    invoices = invoices.where('id', 'in', billsOf(db, moves.select('refId as id')));
+  }
   const date = areUnpaid(input) ? unindexed('date') : 'date';
   if (from) invoices = invoices.where(date, '>=', from);
   if (to) invoices = invoices.where(date, '<=', to);

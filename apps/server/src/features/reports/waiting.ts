@@ -4,14 +4,14 @@ import { waiting, type Waiting } from '@dms/domain/reports';
 import { nearExpiryUntil } from '@dms/domain/stock';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Reader } from '../../platform/commands';
-import { isInTransit, orderIsAmong } from '../../schema/unsettled';
+import { noteIs, orderIs } from '../../schema/unsettled';
 import { retailersOf, soldThroughBuyers } from '../access';
 
 const count = <Schema, From extends keyof Schema>(rows: SelectQueryBuilder<Schema, From, object>) =>
   rows.select(sql<number>`count(*)`.as('count'));
 
 function queuesOf({ db, caller, today }: Reader) {
-  const orders = (...statuses: OrderStatus[]) => db.selectFrom('orders').where(orderIsAmong(statuses));
+  const orders = (...statuses: OrderStatus[]) => db.selectFrom('orders').where(orderIs(...statuses));
   const asSeller = {
     ordersToApprove: count(orders('Placed').where(soldThroughBuyers(caller.orgId))),
     ordersToDispatch: count(orders('Approved', 'PartlyDispatched').where(soldThroughBuyers(caller.orgId))),
@@ -42,7 +42,7 @@ function queuesOf({ db, caller, today }: Reader) {
     ),
     ordersWithSeller: count(orders('Placed').where('buyerOrgId', '=', caller.orgId)),
     deliveriesToReceive: count(
-      db.selectFrom('deliveryNotes').where('buyerOrgId', '=', caller.orgId).where(isInTransit),
+      db.selectFrom('deliveryNotes').where('buyerOrgId', '=', caller.orgId).where(noteIs('Dispatched')),
     ),
   };
   switch (caller.role) {

@@ -4,7 +4,7 @@ import { PURCHASE_DAYS, type Purchase } from '@dms/domain/suggestions';
 import { sql } from 'kysely';
 import type { Reader } from '../../platform/commands';
 import { anyOf, type Db } from '../../platform/database';
-import { isInTransit, orderIsAmong } from '../../schema/unsettled';
+import { noteIs, orderIs } from '../../schema/unsettled';
 
 /** Enough to show a habit, and a bound on the work for a buyer that orders all day. */
 const ORDERS_READ = 24;
@@ -42,7 +42,7 @@ const unsentTo = (db: Db, buyerOrgIds: string[]) =>
     .innerJoin('orderLines', 'orderId', 'orders.id')
     .select(['buyerOrgId', 'productId', sql<number>`qty + "freeQty" - "sentPieces"`.as('pieces')])
     .where(anyOf('buyerOrgId', buyerOrgIds))
-    .where(orderIsAmong(openStatuses));
+    .where(orderIs(...openStatuses));
 
 const inTransitTo = (db: Db, buyerOrgIds: string[]) =>
   db
@@ -50,7 +50,7 @@ const inTransitTo = (db: Db, buyerOrgIds: string[]) =>
     .innerJoin('deliveryLines', 'noteId', 'deliveryNotes.id')
     .select(['buyerOrgId', 'productId', 'sentQty as pieces'])
     .where(anyOf('buyerOrgId', buyerOrgIds))
-    .where(isInTransit);
+    .where(noteIs('Dispatched'));
 
 /** Pieces on order, and with `inTransit` those that are sent and not yet received. */
 export async function piecesOnTheWay(db: Db, buyerOrgIds: string[], { inTransit }: { inTransit: boolean }) {

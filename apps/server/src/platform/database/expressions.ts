@@ -18,12 +18,9 @@ export function matches(search: string | undefined, columns: readonly Operand[])
   const eb = expressionBuilder();
   return eb.and(
     wordsOf(search).map((word) => {
-      const pattern = `%${word.replace(/[\\%_]/g, '\\$&')}%`;
-      return eb.or(
-        columns.map(
-          (column) => sql<SqlBool>`lower(${operand(column)}) like lower(cast(${pattern} as text)) escape '\\'`,
-        ),
-      );
+      // Only ASCII letters have a case to either database, as our columns are declared.
+      const pattern = `%${word.replace(/[\\%_]/g, '\\$&').replace(/[A-Z]/g, (letter) => letter.toLowerCase())}%`;
+      return eb.or(columns.map((column) => eb(eb.fn('lower', [operand(column)]), 'like', sql`${pattern} escape '\\'`)));
     }),
   );
 }

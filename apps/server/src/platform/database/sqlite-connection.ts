@@ -1,5 +1,12 @@
 import Sqlite from 'better-sqlite3';
-import { SqliteAdapter, SqliteQueryCompiler, type QueryResult } from 'kysely';
+import {
+  FunctionNode,
+  OperatorNode,
+  SqliteAdapter,
+  SqliteQueryCompiler,
+  type BinaryOperationNode,
+  type QueryResult,
+} from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { quoted, ValueList, type Connection, type RowBatch } from './engine';
 import { compilerWithLists, type ListSpelling } from './list-condition';
@@ -8,6 +15,16 @@ const lists: ListSpelling = {
   alone: (column, list) => [column, ' in (select value from json_each(', list, '))'],
   under: (column, list, ownerColumn, owner) => [ownerColumn, ' = ', owner, ' and ', ...lists.alone(column, list)],
 };
+
+class Compiler extends SqliteQueryCompiler {
+  // SQLite's `like` ignores case, and lowering each value first is nearly half the cost of a search.
+  protected override visitBinaryOperation(node: BinaryOperationNode): void {
+    const { leftOperand: left, operator } = node;
+    const isLike = OperatorNode.is(operator) && operator.operator === 'like';
+    const lowered = isLike && FunctionNode.is(left) && left.func === 'lower' && left.arguments[0];
+    super.visitBinaryOperation(lowered ? { ...node, leftOperand: lowered } : node);
+  }
+}
 
 function toStored(value: unknown): unknown {
   // A JavaScript number would bind as a float, and make the arithmetic around it float too.
@@ -45,7 +62,7 @@ function batchSql({ table, onConflict = '', updateBy }: RowBatch, columns: strin
 
 export class SqliteConnection implements Connection {
   readonly engine = 'sqlite';
-  readonly compiler = compilerWithLists(SqliteQueryCompiler, lists);
+  readonly compiler = compilerWithLists(Compiler, lists);
   readonly adapter = new SqliteAdapter();
   readonly sqlite: Sqlite.Database;
   private readonly statements = new LRUCache<string, Statement>({ max: 500 });

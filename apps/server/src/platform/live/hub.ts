@@ -24,6 +24,10 @@ export const SOCKETS_PER_USER = 50;
 /** A seller's stock moves with every order, and each hint sends all its buyers who are looking back to the catalog. */
 const AVAILABILITY_REST_MS = 3_000;
 
+/** Those who hear a hint with many others spread their refetches over time, which grows with their number. */
+const CROWD = 50;
+const SPREAD_MS_EACH = 3;
+
 function send({ socket }: Listener, message: LiveMessage): void {
   if (socket.bufferedAmount > MAX_UNSENT_BYTES) socket.terminate();
   else socket.send(JSON.stringify(message));
@@ -110,8 +114,11 @@ export class Hub {
   }
 
   private async deliver(changes: Change[]): Promise<void> {
-    const stale = new Map<Listener, Topic[]>();
-    const hint = (listener: Listener, topic: Topic) => stale.set(listener, [...(stale.get(listener) ?? []), topic]);
+    const stale = new Map<Listener, { topics: Set<Topic>; audience: number }>();
+    const hint = (listener: Listener, topic: Topic, audience = 1) => {
+      const earlier = stale.get(listener) ?? { topics: new Set(), audience };
+      stale.set(listener, { topics: earlier.topics.add(topic), audience: Math.min(audience, earlier.audience) });
+    };
 
     // Rights come first, so that nothing committed after a revocation reaches the revoked.
     const suspects = new Set(changes.flatMap((change) => ('reauthorize' in change ? this.on(change.reauthorize) : [])));
@@ -145,7 +152,14 @@ export class Hub {
     }
     const availability = channelsByTopic.get('availability');
     for (const channel of availability ?? []) if (!this.startRest(channel)) availability?.delete(channel);
-    for (const [topic, channels] of channelsByTopic) for (const listener of this.on(channels)) hint(listener, topic);
-    for (const [listener, topics] of stale) send(listener, { type: 'changed', topics: [...new Set(topics)] });
+    for (const [topic, channels] of channelsByTopic)
+      for (const channel of channels) {
+        const listeners = this.on([channel]);
+        for (const listener of listeners) hint(listener, topic, listeners.length);
+      }
+    for (const [listener, { topics, audience }] of stale) {
+      const spreadMs = audience > CROWD ? audience * SPREAD_MS_EACH : undefined;
+      send(listener, { type: 'changed', topics: [...topics], spreadMs });
+    }
   }
 }

@@ -25,7 +25,14 @@ export const catalogTables = {
       tracksBatches: initially<boolean>(false, bool),
       active: initially<boolean>(true, bool),
     },
-    { indexes: [{ on: ['skuKey'], unique: true }, { on: ['name', 'id'] }, { on: ['revision'] }, { on: ['barcode'] }] },
+    {
+      indexes: [
+        { on: ['skuKey'], unique: true },
+        { on: ['name', 'id'] },
+        { on: ['revision', 'id'] },
+        { on: ['barcode'] },
+      ],
+    },
   ),
   prices: table(
     {

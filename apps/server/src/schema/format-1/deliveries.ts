@@ -22,7 +22,7 @@ export const deliveryTables = {
         { on: ['orderId'] },
         { on: ['buyerOrgId', 'id', 'number'] },
         { on: ['sellerOrgId', 'id', 'buyerOrgId', 'number'] },
-        { on: ['buyerOrgId', 'status', 'id', 'sellerOrgId'], where: "status = 'Dispatched'" },
+        { on: ['buyerOrgId', 'status', 'id', 'sellerOrgId'], where: "status != 'Received'" },
       ],
     },
   ),

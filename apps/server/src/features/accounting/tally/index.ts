@@ -6,7 +6,7 @@ import { anyOf, total, type Db } from '../../../platform/database';
 import { findOrg } from '../../access';
 import { findTaxDocuments, withLines } from '../../documents';
 import { groupBy, indexBy } from '../../receivables';
-import { BOTH_SIDES, entriesOf, entryPages, rangeLabel, type Entry } from '../postings';
+import { BOTH_SIDES, entriesOf, entryPages, rangeLabel, rereadable, type Entry } from '../postings';
 import { partyLedgerNames } from './ledgers';
 import { mastersFor } from './masters';
 import { voucherFor, type Posting } from './vouchers';
@@ -89,16 +89,17 @@ async function* tallyXml(reader: Reader, range: DateRange) {
   yield xmlOf({ REQUESTDESC: { REPORTNAME: 'All Masters', STATICVARIABLES: { SVCURRENTCOMPANY: name } } });
   yield '\n<REQUESTDATA>\n';
 
-  // Tally needs every master before the vouchers, so the days are read twice.
+  // Tally needs every master before the vouchers, so the days are gone through twice.
+  const pages = rereadable(() => postingPages(reader, range, partyOf));
   const written = new Set<string>();
-  for await (const postings of postingPages(reader, range, partyOf))
+  for await (const postings of pages)
     for (const posting of postings)
       for (const [key, make] of mastersFor(posting, partyOf(posting.entry).org)) {
         if (!written.has(key)) yield message(make());
         written.add(key);
       }
-  for await (const postings of postingPages(reader, range, partyOf))
-    for (const posting of postings) yield message({ VOUCHER: voucherFor(posting) });
+  for await (const postings of pages)
+    yield postings.map((posting) => message({ VOUCHER: voucherFor(posting) })).join('');
   yield '</REQUESTDATA>\n</IMPORTDATA></BODY>\n</ENVELOPE>\n';
 }
 
