@@ -85,14 +85,16 @@ export function RecordList<R extends ListRoute>({ route, request, toRequest, ...
 }
 
 const TYPING_PAUSE_MS = 500;
-const COMPACT_ROW = 100;
+const COMPACT_ROW = 90;
+/** The header, the toolbar and the footer. */
+const BARS = 240;
 
 /** The same screen over items that are already on the device. While the user types, it draws only those in view. */
 export function ItemList<Item>({ items = [], matches, request, ...list }: FromItems<Item>) {
   const typing = useNarrowing(list);
   const narrowing = { ...typing, q: typing.typed.trim() };
-  const isTyping = useDebounced(narrowing.q, TYPING_PAUSE_MS) !== narrowing.q;
-  const screenful = Math.ceil(useWindowDimensions().height / (useIsWide() ? TARGET : COMPACT_ROW));
+  const isTyping = useDebounced(typing.typed, TYPING_PAUSE_MS) !== typing.typed;
+  const screenful = Math.ceil((useWindowDimensions().height - BARS) / (useIsWide() ? TARGET : COMPACT_ROW));
   const { values, q } = narrowing;
   const search = q.toLowerCase();
   const inCells = (item: Item) =>
