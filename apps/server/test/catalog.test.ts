@@ -1,4 +1,5 @@
 import { catalogRoutes, copyRoutes, digestsOf, priceRoutes, productRoutes } from '@dms/domain/catalog';
+import { importRoutes } from '@dms/domain/imports';
 import { describe, expect, it } from 'vitest';
 import type { Actor } from './support/actor';
 import { openWorld, rupees } from './support/world';
@@ -35,6 +36,24 @@ describe('the catalog', () => {
     }
     await world.admin.call(productRoutes.update, { id, active: false });
     expect(await skusIn(world.retailer, {})).toEqual(['soap', 'tea']);
+  });
+
+  it('takes in a change of many products, and keeps the order and the prices of the rest', async () => {
+    const world = await openWorld();
+    await world.addProduct('oil', { tierPrices: { retailer: rupees(70) } });
+    expect(await skusIn(world.retailer, {})).toEqual(['oil', 'soap', 'tea']);
+    const skus = Array.from({ length: 1_200 }, (_, index) => `p${String(index).padStart(4, '0')}`);
+    const bytes = Buffer.from(
+      ['sku,name,unit,price,tax rate', ...skus.map((sku) => `${sku},${sku},PCS,1,0`)].join('\n'),
+    );
+    const { id } = await world.admin.call(importRoutes.upload, { kind: 'products' }, { bytes });
+    await world.admin.call(importRoutes.preview, { id });
+    await world.admin.call(importRoutes.apply, { id });
+    await world.admin.call(productRoutes.update, { id: world.productIds.tea!, name: 'Assam tea' });
+
+    const rows = await world.retailer.all(catalogRoutes.list, {});
+    expect(rows.map(({ sku }) => sku)).toEqual(['tea', 'oil', ...skus, 'soap']);
+    expect(rows[1]?.price).toBe(rupees(70));
   });
 
   it("shows a partner its own tier's price in the product list, and never what the tier above pays", async () => {

@@ -25,6 +25,18 @@ describe('the socket', () => {
     await expect.poll(sibling.topics).toEqual(['availability']);
   });
 
+  it('tells a crowd to spread its refetches, and a few to read at once', async () => {
+    const world = await openWorld();
+    const shops = [world.retailer, await world.addPartner('retailer')];
+    const crowd = await Promise.all(shops.flatMap((shop) => Array.from({ length: 30 }, () => listenAs(shop))));
+    const seller = await listenAs(world.distributor);
+    await world.distributor.adjust({ soap: 1 }, 'count');
+
+    for (const { messages } of crowd)
+      await expect.poll(() => messages.at(-1)).toEqual({ type: 'changed', topics: ['availability'], spreadMs: 180 });
+    await expect.poll(() => seller.messages.at(-1)).toEqual({ type: 'changed', topics: ['stock', 'availability'] });
+  });
+
   it('closes when its session ends, and for a token that is not one', async () => {
     const world = await openWorld();
     const { closed } = await listenAs(world.retailer);

@@ -26,8 +26,8 @@ export function purchasesUnder(db: Db, rule: Rule, period: string) {
   const net = ['note.buyerOrgId as orgId', sql<number>`${billedOn} - ${creditedOn}`.as('taxable')] as const;
   const sales = notes.innerJoin('invoices', 'invoices.id', 'note.invoiceId').select(net);
   const debitNotes = notes
-    .innerJoin('invoices', 'invoices.deliveryNoteId', 'note.id')
-    .where('invoices.kind', '=', sql.lit('debitNote'))
+    .innerJoin('disputes', 'disputes.noteId', 'note.id')
+    .innerJoin('invoices', 'invoices.id', 'disputes.debitNoteId')
     .select(net);
   return db
     .selectFrom(sales.unionAll(debitNotes).as('bills'))

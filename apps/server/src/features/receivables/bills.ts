@@ -1,8 +1,9 @@
 import { found, sumBy } from '@dms/domain/core';
 import { MAX_BILLS_A_RECEIPT, paymentRefusals, spread, type BillShare } from '@dms/domain/receivables';
 import type { Command } from '../../platform/commands';
-import { anyOf, type Db, type Row } from '../../platform/database';
+import { anyOf, unindexed, type Db, type Row } from '../../platform/database';
 import { newId } from '../../platform/ids';
+import { isUnpaid } from '../../schema/unsettled';
 import type { Trade } from '../access';
 
 const billColumns = ['id', 'number', 'date', 'dueDate', 'paid', 'balance'] as const;
@@ -14,18 +15,15 @@ export interface Share {
   part: number;
 }
 
-const billsOf = (db: Db, { sellerOrgId, buyerOrgId }: Trade) =>
-  db
-    .selectFrom('invoices')
-    .select(billColumns)
-    .where('buyerOrgId', '=', buyerOrgId)
-    .where('sellerOrgId', '=', sellerOrgId);
+const allBills = (db: Db) => db.selectFrom('invoices').select(billColumns);
 
 /** Oldest first. */
 export const openBills = (db: Db, trade: Trade): Promise<Bill[]> =>
-  billsOf(db, trade)
-    .where((eb) => eb('balance', '>', eb.lit(0)))
-    .orderBy('date')
+  allBills(db)
+    .where('buyerOrgId', '=', trade.buyerOrgId)
+    .where('sellerOrgId', '=', trade.sellerOrgId)
+    .where(isUnpaid)
+    .orderBy(unindexed('date'))
     .orderBy('id')
     .limit(MAX_BILLS_A_RECEIPT)
     .execute();
@@ -35,7 +33,10 @@ export async function shareAmongBills(db: Db, trade: Trade, money: number, chose
   if (!chosen) return spread(money, await openBills(db, trade), ({ balance }) => balance);
   const ids = chosen.map(({ invoiceId }) => invoiceId);
   if (new Set(ids).size < ids.length) throw paymentRefusals.billTwice().at('bills');
-  const bills = new Map((await billsOf(db, trade).where(anyOf('id', ids)).execute()).map((bill) => [bill.id, bill]));
+  const own = allBills(db)
+    .where(unindexed('sellerOrgId'), '=', trade.sellerOrgId)
+    .where(unindexed('buyerOrgId'), '=', trade.buyerOrgId);
+  const bills = new Map((await own.where(anyOf('id', ids)).execute()).map((bill) => [bill.id, bill]));
   const shares = chosen.map(({ invoiceId, amount }, index) => {
     const bill = found(bills.get(invoiceId));
     if (amount > bill.balance)
