@@ -49,13 +49,6 @@ function useColumns(shopfront: Shopfront | undefined): Column<RangeProduct>[] {
       { title: t('mrp'), cell: ({ mrp }) => mrp !== null && f.rupees(mrp), phone: 'fact', align: 'right' },
       ...(counter.tier === 'retailer' ? [margin] : []),
       {
-        title: t('caseOf'),
-        cell: ({ caseSize }) => caseSize > 1 && f.count(caseSize),
-        phone: 'footnote',
-        align: 'right',
-        width: 72,
-      },
-      {
         title: t('available'),
         cell: (item) => f.pieces(item.available, item.caseSize),
         phone: 'footnote',

@@ -11,7 +11,6 @@ export const useText = defineStrings('catalog', {
   hsn: ['HSN', 'HSN'],
   mrp: ['MRP', 'MRP'],
   caseSize: ['Pieces in a case', 'एक पेटी में नग'],
-  caseOf: ['Case of', 'पेटी में'],
   category: ['Category', 'श्रेणी'],
   onSale: ['On sale', 'बिक्री में'],
   withdrawn: ['Withdrawn', 'हटाया गया'],

@@ -24,9 +24,14 @@ const sellerIsDone = sql<SqlBool>`(latest.status in ('Dispatched', 'Delivered', 
 export async function serviceOf(db: Db, sellerIds: string[]) {
   const fills = await latestOrders(db, sellerIds)
     .innerJoin('orderLines', 'orderLines.orderId', 'latest.id')
-    .select(['seller.id', total('sentPieces').as('sent'), total(sql`qty + "freeQty"`).as('ordered')])
+    .select([
+      'seller.id',
+      'latest.loweredPieces',
+      total('sentPieces').as('sent'),
+      total(sql`qty + "freeQty"`).as('kept'),
+    ])
     .where(sellerIsDone)
-    .groupBy('seller.id')
+    .groupBy(['seller.id', 'latest.id', 'latest.loweredPieces'])
     .execute();
   const arrivals = await latestOrders(db, sellerIds)
     .innerJoin('deliveryNotes', 'deliveryNotes.orderId', 'latest.id')
@@ -34,12 +39,20 @@ export async function serviceOf(db: Db, sellerIds: string[]) {
     .execute();
 
   return (sellerId: string) => {
-    const fill = fills.find(({ id }) => id === sellerId);
+    const done = fills.filter(({ id }) => id === sellerId);
+    const ordered = sumBy(done, ({ kept, loweredPieces }) => kept + loweredPieces);
     const waits = arrivals.flatMap(({ id, createdAt, receivedAt }) =>
       id === sellerId && receivedAt ? [Date.parse(receivedAt) - Date.parse(createdAt)] : [],
     );
     return {
-      fillRateBps: fill ? share(fill.sent, WHOLE_BPS, fill.ordered) : null,
+      fillRateBps:
+        ordered > 0
+          ? share(
+              sumBy(done, ({ sent }) => sent),
+              WHOLE_BPS,
+              ordered,
+            )
+          : null,
       deliveryHours: waits.length > 0 ? Math.round(sumBy(waits, Number) / waits.length / HOUR_MS) : null,
     };
   };

@@ -1,6 +1,6 @@
 import { formatRupees, mergeLines, phrase, sumBy, type ProductQty } from '@dms/domain/core';
 import { orderingRefusals, orderRefusals } from '@dms/domain/orders';
-import { priceOrder } from '@dms/domain/pricing';
+import { piecesOf, priceOrder } from '@dms/domain/pricing';
 import type { Command } from '../../platform/commands';
 import { anyOf } from '../../platform/database';
 import { findProducts } from '../catalog';
@@ -92,7 +92,8 @@ export async function lowerOrder(
     .where(anyOf('productId', [...dropped]))
     .execute();
   await tx.db.updateRows('orderLines', ['orderId', 'productId'], [...repriced.values()]);
-  await tx.db.updateRows('orders', ['id'], [{ id, subtotal, tax, total }]);
+  const loweredPieces = Math.max(0, sumBy(order.lines, piecesOf) - sumBy(lines, piecesOf));
+  await tx.db.updateRows('orders', ['id'], [{ id, subtotal, tax, total, loweredPieces }]);
   const note = await describe(tx, lowerings);
   await notify(tx, order.buyerOrgId, {
     kind: 'order',
@@ -103,5 +104,5 @@ export async function lowerOrder(
       `ऑर्डर ${number} अब ${formatRupees(total)} का है: ${note}`,
     ),
   });
-  return { order: { ...order, lines, subtotal, tax, total }, note };
+  return { order: { ...order, lines, subtotal, tax, total, loweredPieces }, note };
 }

@@ -59,6 +59,7 @@ export async function placeOrder(tx: Command, input: Input<typeof orderingRoutes
     total,
     openValue: total,
     notesInTransit: 0,
+    loweredPieces: 0,
     shortOfStock: false,
     createdAt: tx.now,
   };

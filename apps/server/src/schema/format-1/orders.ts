@@ -20,6 +20,8 @@ export const orderTables = {
       /** Its part of the buyer's exposure: what is yet to be invoiced. */
       openValue: int,
       notesInTransit: int,
+      /** Pieces, free ones included, that the seller took off when approving. They count against its fill rate. */
+      loweredPieces: initially<number>(0, int),
       /** Its reservation was trimmed by a loss of stock. */
       shortOfStock: bool,
       createdAt: instant,
