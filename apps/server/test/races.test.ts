@@ -1,4 +1,5 @@
 import { orderingRoutes, orderRoutes } from '@dms/domain/orders';
+import { stockRoutes } from '@dms/domain/stock';
 import { describe, expect, it } from 'vitest';
 import { openWorld, rupees } from './support/world';
 
@@ -35,6 +36,18 @@ describe('requests that arrive together', () => {
       orders.map((order) => distributor.approve(order).then(() => distributor.dispatch(order, { soap: 100 }))),
     );
     expect(await distributor.stockOf('soap')).toMatchObject({ onHand: 400, reserved: 0 });
+  });
+
+  it('loses no count that lands among approvals', async () => {
+    const world = await openWorld();
+    const { distributor } = world;
+    const shops = [world.retailer, await world.addPartner('retailer'), await world.addPartner('retailer')];
+    const orders = await Promise.all(shops.map((shop) => shop.place({ soap: 10, tea: 10 })));
+    const count = { orgId: distributor.orgId, reason: 'count', lines: world.lines({ tea: -5, soap: -5 }) };
+    await Promise.all(
+      orders.flatMap((order) => [distributor.approve(order), distributor.call(stockRoutes.adjust, count)]),
+    );
+    expect(await distributor.stockOf('soap')).toMatchObject({ onHand: 985, reserved: 30 });
   });
 
   it('takes one of two payments of the same balance', async () => {

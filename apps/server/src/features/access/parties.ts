@@ -66,20 +66,19 @@ export async function findParties(db: Db, { sellerOrgId, buyerOrgId }: Trade): P
   );
 }
 
-/** With `buyerFirst`, `lockSeller` must follow before the seller's stock is read. */
-export type Locking = 'both' | 'buyer' | 'buyerFirst';
+/**
+ * A command that only takes from the seller's existing stock may share the seller's lock with its like, since `Shelf`
+ * also locks each item. So a seller's orders wait for each other only where they have a product in common.
+ */
+export type Locking = 'both' | 'buyer' | 'sharingSeller';
 
-/** An organisation's lock guards its stock, and its accounts and documents as a buyer. */
+/** An organisation's lock guards its stock, and its orders, accounts and documents as a buyer. */
 export async function lockParties(tx: Command, trade: Trade, which: Locking = 'both'): Promise<Parties> {
   const { sellerOrgId, buyerOrgId } = trade;
-  // Locks are taken newest first, so a seller that is newer than its buyer cannot be left until later.
-  const withSeller = which === 'both' || (which === 'buyerFirst' && sellerOrgId > buyerOrgId);
-  await tx.db.lock('orgs', withSeller ? [sellerOrgId, buyerOrgId] : [buyerOrgId]);
+  for (const id of which === 'buyer' ? [buyerOrgId] : [sellerOrgId, buyerOrgId].sort())
+    await tx.db.lock('orgs', [id], { shared: which === 'sharingSeller' && id === sellerOrgId });
   return findParties(tx.db, trade);
 }
-
-/** All of a seller's approvals and dispatches queue for this lock, so they take it as late as they can. */
-export const lockSeller = (tx: Command, { sellerOrgId }: Trade): Promise<void> => tx.db.lock('orgs', [sellerOrgId]);
 
 /** The buyer itself, its rep or its seller. */
 export const ordersFor = (caller: Caller, { buyer, seller }: Parties): boolean =>

@@ -65,8 +65,9 @@ async function accrue(tx: Command, { seller }: Parties, invoice: InvoiceRow, { k
 }
 
 export const accrueClaims = [
-  invoiceIssued.on((tx, { invoice, lines, parties }) =>
-    accrue(tx, parties, invoice, { kind: 'invoice', number: invoice.number, lines }),
+  // The seller's other invoices are waiting for this one's number to commit.
+  invoiceIssued.on(async (tx, { invoice, lines, parties }) =>
+    tx.alongside(accrue(tx, parties, invoice, { kind: 'invoice', number: invoice.number, lines })),
   ),
   creditNoteIssued.on(async (tx, { creditNote, invoice, lines, parties }) => {
     if (invoice) await accrue(tx, parties, invoice, { kind: 'credit', number: creditNote.number, lines });

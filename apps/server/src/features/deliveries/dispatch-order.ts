@@ -6,7 +6,7 @@ import { UNNAMED_BATCH } from '@dms/domain/stock';
 import type { Command, Reader } from '../../platform/commands';
 import type { Row } from '../../platform/database';
 import { newId } from '../../platform/ids';
-import { actsAs, allowOnly, announce, findOrg, lockSeller } from '../access';
+import { actsAs, allowOnly, announce, findOrg } from '../access';
 import { findProducts } from '../catalog';
 import { notify } from '../notifications';
 import { lockAsSeller, piecesToSend, recordDispatch } from '../orders';
@@ -48,14 +48,13 @@ export async function planDispatch(reader: Reader, { id }: { id: string }): Prom
 }
 
 export async function dispatchOrder(tx: Command, input: Dispatch): Promise<DeliveryNote> {
-  const order = await lockAsSeller(tx, input.id, 'buyerFirst');
+  const order = await lockAsSeller(tx, input.id, 'sharingSeller');
   const { id: orderId, parties, sellerOrgId, buyerOrgId } = order;
   const noteId = newId();
   const productOf = await findProducts(
     tx.db,
     order.lines.map(({ productId }) => productId),
   );
-  await lockSeller(tx, order);
   const sent = await recordDispatch(tx, order, mergeLines(input.lines));
   const chosen = chosenBatches(input.lines);
   const toShip = sent.map(({ line, pieces: qty }) => {

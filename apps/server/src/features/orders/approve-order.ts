@@ -1,7 +1,6 @@
 import type { Input } from '@dms/domain/core';
 import { nextStatus, type orderRoutes } from '@dms/domain/orders';
 import type { Command } from '../../platform/commands';
-import { lockSeller } from '../access';
 import { reserveStock } from '../stock';
 import { lowerOrder } from './lower-order';
 import { lockAsSeller, moveOrder, piecesToSend, type LockedOrder } from './order';
@@ -10,12 +9,10 @@ export async function approveOrder(
   tx: Command,
   { id, lines }: Input<typeof orderRoutes.approve>,
 ): Promise<LockedOrder> {
-  // Lowering locks scheme budgets, which come after both parties.
-  const placed = await lockAsSeller(tx, id, lines ? 'both' : 'buyerFirst');
+  const placed = await lockAsSeller(tx, id, 'sharingSeller');
   nextStatus(placed.status, 'approve');
   const { order: agreed, note } = lines ? await lowerOrder(tx, placed, lines) : { order: placed };
   const order = await moveOrder(tx, agreed, 'approve', note);
-  await lockSeller(tx, order);
   await reserveStock(
     tx,
     order,

@@ -42,8 +42,8 @@ export async function drawOnBudgets(
   const amounts = new Map<string, number>();
   for (const { schemeId, budgetHeld } of lines)
     if (schemeId && budgetHeld) amounts.set(schemeId, (amounts.get(schemeId) ?? 0) + budgetHeld);
-  // Newest first, as locks are taken.
-  for (const [id, amount] of [...amounts].sort(([a], [b]) => (a < b ? 1 : -1))) await addToUsed(tx.db, { id, amount });
+  // In id order, as locks are taken.
+  for (const [id, amount] of [...amounts].sort(([a], [b]) => (a < b ? -1 : 1))) await addToUsed(tx.db, { id, amount });
 }
 
 export const budgetChecks = [

@@ -41,7 +41,9 @@ const itemsAt = prepared((db, { orgId, productIds }: Place) =>
   db
     .selectFrom('stockItems')
     .selectAll()
-    .where(anyOf('productId', productIds, ['orgId', orgId])),
+    .where(anyOf('productId', productIds, ['orgId', orgId]))
+    .orderBy('productId')
+    .forNoKeyUpdate(),
 );
 
 const batchesAt = prepared((db, { orgId, productIds }: Place) =>
@@ -61,7 +63,7 @@ const earliestExpiryIn = (batches: HeldBatch[]): string | null =>
   batches.flatMap(({ onHand, expiry }) => (onHand > 0 && expiry ? expiry : [])).sort()[0] ?? null;
 
 /**
- * The only writer of stock. It loads some products of an organisation that is already locked, takes changes in memory,
+ * The only writer of stock. It locks some products of an organisation whose lock is held, takes changes in memory,
  * and saves them with their ledger entries in a fixed number of statements. What has expired or is recalled is never
  * on hand: the shelf sets it apart on opening, and again on saving for goods that have just come in.
  */

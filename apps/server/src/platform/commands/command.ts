@@ -61,6 +61,12 @@ export class Command implements Reader {
     this.subject ??= subject;
   }
 
+  /** Work that runs alongside must not outlive the transaction, also when the command has failed. */
+  async abandon(error: unknown): Promise<never> {
+    await Promise.allSettled(this.unfinished);
+    throw error;
+  }
+
   async flush(): Promise<void> {
     await Promise.all(this.unfinished);
     if (this.changes.length > 0) this.append('changes', [{ at: this.now, payload: this.changes }]);
@@ -77,8 +83,12 @@ export function transact<Result>(
 ): Promise<Result> {
   return services.database.write(async (db) => {
     const tx = new Command(services, db, caller, language);
-    const result = await work(tx);
-    await tx.flush();
-    return result;
+    try {
+      const result = await work(tx);
+      await tx.flush();
+      return result;
+    } catch (error) {
+      return tx.abandon(error);
+    }
   });
 }

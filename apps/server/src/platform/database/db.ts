@@ -70,9 +70,9 @@ export class Db extends Kysely<Tables> {
     return this.link.writeBatches([{ table, rows, updateBy: key }]);
   }
 
-  /** Holds rows until the commit, taking the newest id first. Read their state afterwards. */
-  lock(table: TableName, ids: readonly string[]): Promise<void> {
-    return this.link.lockRows(table, ids);
+  /** Holds rows until the commit, taking them in id order. Read their state afterwards. */
+  lock(table: TableName, ids: readonly string[], { shared = false } = {}): Promise<void> {
+    return this.link.lockRows(table, ids, shared);
   }
 
   /** Holds a name until the commit, for rules that have no row to lock. */

@@ -24,7 +24,7 @@ export interface Connection {
   /** A write whose outcome the caller does not read. Like the three below, it may fail a later step instead of itself. */
   send(sql: string, parameters: readonly unknown[]): Promise<void>;
   writeBatches(batches: readonly RowBatch[]): Promise<void>;
-  lockRows(table: string, ids: readonly string[]): Promise<void>;
+  lockRows(table: string, ids: readonly string[], isShared: boolean): Promise<void>;
   lockName(name: string): Promise<void>;
   nextSerial(): Promise<number>;
   lastSerial(): Promise<number>;

@@ -110,8 +110,9 @@ export class PostgresConnection implements Connection {
   }
 
   // Plain FOR UPDATE would deadlock against the share locks that foreign keys take.
-  async lockRows(table: string, ids: readonly string[]): Promise<void> {
-    await this.send(`select from ${quoted(table)} where id = any($1) order by id desc for no key update`, [
+  async lockRows(table: string, ids: readonly string[], isShared: boolean): Promise<void> {
+    const strength = isShared ? 'share' : 'no key update';
+    await this.send(`select from ${quoted(table)} where id = any($1) order by id for ${strength}`, [
       new ValueList(ids),
     ]);
   }

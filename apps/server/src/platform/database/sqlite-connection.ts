@@ -6,6 +6,7 @@ import {
   SqliteQueryCompiler,
   type BinaryOperationNode,
   type QueryResult,
+  type SelectModifierNode,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { quoted, ValueList, type Connection, type RowBatch } from './engine';
@@ -17,6 +18,11 @@ const lists: ListSpelling = {
 };
 
 class Compiler extends SqliteQueryCompiler {
+  // SQLite has one writer at a time, which holds everything, and so has no row locks.
+  protected override visitSelectModifier(node: SelectModifierNode): void {
+    if (node.modifier !== 'ForNoKeyUpdate') super.visitSelectModifier(node);
+  }
+
   // SQLite's `like` ignores case, and lowering each value first is nearly half the cost of a search.
   protected override visitBinaryOperation(node: BinaryOperationNode): void {
     const { leftOperand: left, operator } = node;
@@ -104,7 +110,6 @@ export class SqliteConnection implements Connection {
     }
   }
 
-  // SQLite has one writer at a time, which holds everything.
   async lockRows(): Promise<void> {}
   async lockName(): Promise<void> {}
 
