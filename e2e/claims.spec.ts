@@ -23,7 +23,10 @@ test('one scheme, from its creation to the settled claim', async ({ world, open 
   await row(admin, 'Mutha Distributors').click();
   for (const move of ['Approve claim', 'Settle claim']) {
     await button(admin, move).click();
-    await button(admin, 'Yes').click();
+    await admin
+      .getByRole('dialog')
+      .getByRole('button', { name: /^(Approve|Settle)$/ })
+      .click();
   }
   await expect(text(admin, /Sahyadri Foods → Deccan Stockists/)).toBeVisible();
   await expect(text(admin, /Deccan Stockists → Mutha Distributors/)).toBeVisible();

@@ -7,6 +7,10 @@ import { Icon, IconButton, OnBoardContext, space, Text, useColors, useIsWide } f
 import { features } from './features';
 import { isOnRail, isTab, useScreenMap } from './screenMap';
 
+/** A record's own name, once it has loaded, or else its screen's. */
+export const titleOf = ({ headerTitle, title }: { headerTitle?: unknown; title?: string } = {}) =>
+  typeof headerTitle === 'string' ? headerTitle : title;
+
 export function Header({ route, options, navigation }: NativeStackHeaderProps) {
   const colors = useColors();
   const common = useCommonText();
@@ -25,7 +29,7 @@ export function Header({ route, options, navigation }: NativeStackHeaderProps) {
         <OnBoardContext value>
           {showsBack && <IconButton icon={mdiArrowLeft} label={common('back')} onPress={() => goBack(parent)} />}
           <Text variant="title" role="heading" aria-level={1} numberOfLines={2} style={styles.title}>
-            {options.title}
+            {titleOf(options)}
           </Text>
           {!online && (
             <View accessible role="img" aria-label={common('offline')} style={styles.offline}>

@@ -16,7 +16,7 @@ import { InViewContext } from '../platform/navigation/inView';
 import { navigationRef, OpenScreensContext } from '../platform/navigation/navigate';
 import { ScreenIconContext, useColors, useIsDark, useIsWide } from '../ui';
 import { features } from './features';
-import { Header } from './Header';
+import { Header, titleOf } from './Header';
 import { linkingFor } from './linking';
 import { Rail } from './Rail';
 import { iconOf, isTab, screenMapOf, ScreenMapContext, type ScreenMap } from './screenMap';
@@ -87,7 +87,7 @@ function Navigation({ map }: { map: ScreenMap }) {
       ref={navigationRef}
       linking={linkingFor(map)}
       theme={{ ...base, colors: { ...base.colors, background: colors.ground } }}
-      documentTitle={{ formatter: (options) => [options?.title, app.expo.name].filter(Boolean).join(' · ') }}
+      documentTitle={{ formatter: (options) => [titleOf(options), app.expo.name].filter(Boolean).join(' · ') }}
       onReady={follow}
       onStateChange={follow}
     >

@@ -15,7 +15,9 @@ export function useTitle(title: string | undefined) {
   const navigation = useContext(NavigationContext);
   const inPane = useContext(InPaneContext);
   useLayoutEffect(() => {
-    if (title && !inPane) navigation?.setOptions({ title });
+    if (!title || inPane) return;
+    navigation?.setOptions({ headerTitle: title });
+    return () => navigation?.setOptions({ headerTitle: undefined });
   }, [navigation, title, inPane]);
 }
 

@@ -13,7 +13,7 @@ function ClaimView({ claim: { id, status, ...claim } }: { claim: ClaimDetail }) 
   const move = status === 'Open' ? 'approve' : 'settle';
   const command = useCommand(move === 'approve' ? claimRoutes.approve : claimRoutes.settle);
   const ask = async () =>
-    (await confirm({ title: t(move), message: t(`${move}Hint`), action: common('yes') })) && command.run({ id });
+    (await confirm({ title: t(move), message: t(`${move}Hint`), action: t(`${move}Verb`) })) && command.run({ id });
   const isDue = me.role === 'admin' && !me.staff && claim.monthEnded && status !== 'Settled';
   return (
     <RecordList

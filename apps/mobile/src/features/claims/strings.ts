@@ -11,9 +11,11 @@ export const useText = defineStrings('claims', {
     'This freezes it. Later credits go to the open month.',
     'यह स्थिर हो जाएगा। बाद के क्रेडिट चालू महीने में जाएँगे।',
   ],
+  approveVerb: ['Approve', 'स्वीकृत करें'],
+  settleVerb: ['Settle', 'निपटाएँ'],
   settle: ['Settle claim', 'क्लेम निपटाएँ'],
   settleHint: [
-    'Credit notes are issued down the chain, and cannot be undone',
-    'हर स्तर पर क्रेडिट नोट बनेंगे, जो पलटे नहीं जा सकते',
+    'Credit notes are issued down the chain, and cannot be undone.',
+    'हर स्तर पर क्रेडिट नोट बनेंगे, जो पलटे नहीं जा सकते।',
   ],
 });

@@ -46,7 +46,7 @@ export default function PartnersScreen() {
       <RecordList
         name="partners"
         route={orgRoutes.list}
-        exportAs={isAdmin ? 'partners' : undefined}
+        exportAs="partners"
         search={t('searchHint')}
         filters={filters}
         columns={[

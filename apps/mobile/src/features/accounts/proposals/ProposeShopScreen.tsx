@@ -1,15 +1,15 @@
-import { DEFAULT_CREDIT_DAYS, proposalRoutes } from '@dms/domain/accounts';
-import { replace, useMe } from '../../../platform';
-import { Screen, Section, Submit, Text, useCommandForm } from '../../../ui';
+import { DEFAULT_CREDIT_DAYS, orgRoutes, proposalRoutes } from '@dms/domain/accounts';
+import { replace, useMe, useRead } from '../../../platform';
+import { Loaded, Screen, Section, Submit, Text, useCommandForm } from '../../../ui';
 import { CreditFields, DetailFields, detailsOf } from '../partners/fields';
 import { useText } from './strings';
 
-export default function ProposeShopScreen() {
+function ProposalForm({ territory }: { territory?: string | null }) {
   const t = useText();
   const { role, org } = useMe();
   const isSeller = role !== 'salesRep';
   const form = useCommandForm(proposalRoutes.create, {
-    defaults: { ...detailsOf({ stateCode: org.stateCode }), creditDays: DEFAULT_CREDIT_DAYS },
+    defaults: { ...detailsOf({ stateCode: org.stateCode, territory }), creditDays: DEFAULT_CREDIT_DAYS },
     success: t('sent'),
     onDone: ({ id }) => replace('Proposal', { id }),
   });
@@ -22,4 +22,14 @@ export default function ProposeShopScreen() {
       </Section>
     </Screen>
   );
+}
+
+/** A seller's new shop starts in the seller's territory, since no rep sees a shop that has none. */
+function SellersProposal() {
+  const query = useRead(orgRoutes.get, { id: useMe().orgId });
+  return <Loaded query={query}>{({ territory }) => <ProposalForm territory={territory} />}</Loaded>;
+}
+
+export default function ProposeShopScreen() {
+  return useMe().role === 'salesRep' ? <ProposalForm /> : <SellersProposal />;
 }

@@ -3,7 +3,7 @@ import { roles } from '@dms/domain/core';
 import { mdiPlus } from '@mdi/js';
 import { useState } from 'react';
 import { navigate, useCommonText, useFormat, useMe } from '../../../platform';
-import { RecordList } from '../../../ui';
+import { RecordList, useIsWide } from '../../../ui';
 import { IssueLoginDialog } from './IssueLoginDialog';
 import { loginOf, useRoleName, UserShield } from './parts';
 import { useText } from './strings';
@@ -14,6 +14,7 @@ export default function UsersScreen() {
   const common = useCommonText();
   const f = useFormat();
   const roleName = useRoleName();
+  const wide = useIsWide();
   const { staff } = useMe();
   const [issuing, setIssuing] = useState(false);
   const statuses = userStatuses.map((value) => ({ value, label: f.phrase(userStatusNames[value]) }));
@@ -33,7 +34,7 @@ export default function UsersScreen() {
           { title: common('name'), cell: ({ name }) => name, flex: 1.3 },
           { title: t('login'), cell: loginOf, phone: 'hidden' },
           { title: t('role'), cell: roleName },
-          { title: t('organisation'), cell: ({ orgName }) => orgName, flex: 1.3 },
+          { title: t('organisation'), cell: ({ name, orgName }) => (wide || orgName !== name) && orgName, flex: 1.3 },
           { title: common('status'), cell: ({ status }) => <UserShield status={status} />, phone: 'status' },
         ]}
         onOpen={({ id }) => navigate('User', { id })}
