@@ -10,13 +10,14 @@ import { looks, startAt, walk, type Look } from './walk';
 type Shot = [login: Login, look: Look, address: string, then?: (page: Page) => Promise<unknown>];
 
 const openFirstRow = (page: Page) => page.getByTestId('row').first().click();
+const openPlacedOrder = (page: Page) => page.getByTestId('row').filter({ hasText: 'Placed' }).first().click();
 const tickAll = (page: Page) => page.getByRole('checkbox', { name: 'Select all' }).click();
 const orderAgain = (page: Page) => page.getByRole('button', { name: 'Order again' }).click();
 
 /** Each picture in the docs is these screens, side by side. */
 const pictures: Record<string, Shot[]> = {
   home: [
-    ['distributor', 'desk', '/orders?status=Placed', openFirstRow],
+    ['distributor', 'desk', '/orders', openPlacedOrder],
     ['retailer', 'phone', '/home'],
   ],
   admin: [['admin', 'desk', '/home']],

@@ -64,7 +64,6 @@ export const copyRoutes = {
       /** Those among them that the device lacks. */
       schemes: z.array(rangeScheme),
     }),
-    large: true,
     topics: ['products', 'schemes'],
   }),
   stock: route({
@@ -74,7 +73,6 @@ export const copyRoutes = {
     roles: who.everyone,
     input: z.object({ sellerOrgId: field.id, digests: z.array(z.int()).length(STOCK_BUCKETS) }),
     output: z.object({ buckets: z.array(z.int()), available: z.record(z.string(), z.int()) }),
-    large: true,
     topics: ['availability', 'stock'],
   }),
   counter: route({

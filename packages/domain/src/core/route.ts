@@ -25,8 +25,6 @@ export interface Route<
   input: In;
   /** The body is the bytes of one file, of at most this size. */
   upload?: { maxBytes: number };
-  /** The answer can run to megabytes, so it is compressed for a client that accepts that. */
-  large?: true;
   /** `fileOutput` for a download. */
   output: Out;
   /** Inputs and outputs that must never be stored with an idempotency key or an audit entry. */

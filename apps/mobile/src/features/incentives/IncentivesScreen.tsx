@@ -18,6 +18,7 @@ export default function IncentivesScreen() {
       route={incentiveRoutes.list}
       exportAs="incentives"
       filters={[
+        { name: 'due', label: t('waitingForYou'), kind: 'link' },
         {
           name: 'status',
           label: common('status'),

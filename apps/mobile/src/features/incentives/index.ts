@@ -4,7 +4,7 @@ import { defineFeature } from '../../platform';
 
 declare global {
   interface Screens {
-    Incentives: { status?: string } | undefined;
+    Incentives: { status?: string; due?: string } | undefined;
     Incentive: { id: string };
     IncentiveRules: undefined;
   }

@@ -23,6 +23,7 @@ export const useText = defineStrings('incentives', {
   addRule: ['Add rule', 'नियम जोड़ें'],
   noRules: ['No rules yet', 'अभी कोई नियम नहीं'],
   noRulesHint: ['A rule rewards what partners receive each month.', 'नियम हर महीने की ख़रीद पर इनाम देता है।'],
+  waitingForYou: ['Waiting for you', 'आपका इंतज़ार'],
   since: ['From {{month}}', '{{month}} से'],
   tiers: ['For', 'किसके लिए'],
   products: ['Only these products', 'केवल ये उत्पाद'],

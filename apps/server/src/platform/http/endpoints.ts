@@ -1,5 +1,3 @@
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
 import { accept, API_PREFIX, field, nameOf, Refusal, refuse, takesJsonBody } from '@dms/domain/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
@@ -33,12 +31,6 @@ function sendFile(reply: FastifyReply, { fileName, contentType, content }: Downl
     .send(content);
 }
 
-async function compress(request: FastifyRequest, reply: FastifyReply, json: string) {
-  if (!/\bgzip\b/.test(request.headers['accept-encoding'] ?? '')) return json;
-  void reply.header('content-encoding', 'gzip');
-  return promisify(gzip)(json);
-}
-
 function serveEndpoint(app: FastifyInstance, { services, authenticate, limits }: Gate, endpoint: Endpoint) {
   const { route } = endpoint;
   if (route.roles.length === 0) throw new Error(`${nameOf(route)} does not say who may call it`);
@@ -62,7 +54,6 @@ function serveEndpoint(app: FastifyInstance, { services, authenticate, limits }:
     url: API_PREFIX + route.path,
     bodyLimit: route.upload?.maxBytes,
     onRequest: route.roles === 'public' ? countStranger : identify,
-    onSend: route.large ? compress : [],
     async handler(request, reply) {
       const given = takesJsonBody(route) ? (request.body ?? {}) : request.query;
       const input = { ...accept(route.input, given), ...accept(pathParams, { ...(request.params as object) }) };

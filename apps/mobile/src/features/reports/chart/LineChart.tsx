@@ -34,7 +34,7 @@ export function LineChart({ dates, series }: { dates: string[]; series: Series[]
 
   const amounts = series.flatMap(({ values }) => values);
   const ticks = ticksFor(amounts);
-  const [low, high] = [Math.min(...ticks), Math.max(...ticks)];
+  const [low, high] = [Math.min(0, ...amounts), Math.max(...ticks)];
   const plotWidth = Math.max(1, width - margin.left - margin.right);
   const dayWidth = plotWidth / Math.max(1, dates.length - 1);
   const x = (index: number) => margin.left + index * dayWidth;

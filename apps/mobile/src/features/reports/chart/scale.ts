@@ -1,12 +1,12 @@
 const LEAST_STEP_PAISE = 100_00;
 
-/** Round amounts from at or below the least value to at or above the greatest, zero among them. */
+/** Round amounts up to at or above the greatest value, zero among them. A small dip below zero gets none of its own. */
 export function ticksFor(values: readonly number[], steps = 4): number[] {
   const [least, most] = [Math.min(0, ...values), Math.max(1, ...values)];
   const rough = Math.max(LEAST_STEP_PAISE, (most - least) / steps);
   const power = 10 ** Math.floor(Math.log10(rough));
   const step = power * ([1, 2, 5].find((factor) => factor * power >= rough) ?? 10);
-  const first = Math.floor(least / step);
+  const first = Math.ceil(least / step);
   return Array.from({ length: Math.ceil(most / step) - first + 1 }, (_, index) => (first + index) * step);
 }
 

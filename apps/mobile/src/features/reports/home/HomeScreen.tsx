@@ -1,6 +1,6 @@
 import { dashboardRoute } from '@dms/domain/reports';
 import { useRead, useStored } from '../../../platform';
-import { Columns, Loaded, Screen, Stack } from '../../../ui';
+import { Columns, Loaded, Screen, Stack, useIsWide } from '../../../ui';
 import { FirstRunChecklist } from '../../sheets';
 import { Headline } from './Headline';
 import { Standing } from './Standing';
@@ -10,6 +10,7 @@ import { WaitingWork } from './WaitingWork';
 export default function HomeScreen() {
   const [days, setDays] = useStored('home/days', 30);
   const query = useRead(dashboardRoute, { days }, { keepPrevious: true });
+  const wide = useIsWide();
   return (
     <Loaded query={query}>
       {(figures) => (
@@ -19,9 +20,12 @@ export default function HomeScreen() {
             <Stack gap="lg">
               <Headline figures={figures} />
               <WaitingWork waiting={figures.waiting} />
-              <Standing figures={figures} />
+              {!wide && <Standing figures={figures} />}
             </Stack>
-            <Trend figures={figures} days={days} onDays={setDays} />
+            <Stack gap="lg">
+              <Trend figures={figures} days={days} onDays={setDays} />
+              {wide && <Standing figures={figures} />}
+            </Stack>
           </Columns>
         </Screen>
       )}

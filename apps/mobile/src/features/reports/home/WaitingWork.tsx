@@ -34,10 +34,10 @@ const queuesFor = (isRep: boolean): Record<keyof Waiting, [icon: string, to: Des
   kycToReview: [mdiCardAccountDetailsOutline, ['KycQueue']],
   proposalsToReview: [mdiStorePlusOutline, ['Proposals']],
   disputesToDecide: [mdiScaleBalance, ['Disputes', { status: 'Open' }]],
-  claimsToApprove: [mdiCashRefund, ['Claims']],
-  claimsToSettle: [mdiCashRefund, ['Claims']],
-  incentivesToApprove: [mdiTrophyOutline, ['Incentives', { status: 'Earned' }]],
-  incentivesToPay: [mdiTrophyOutline, ['Incentives', { status: 'Approved' }]],
+  claimsToApprove: [mdiCashRefund, ['Claims', { status: 'Open' }]],
+  claimsToSettle: [mdiCashRefund, ['Claims', { status: 'Approved' }]],
+  incentivesToApprove: [mdiTrophyOutline, ['Incentives', { due: 'approval' }]],
+  incentivesToPay: [mdiTrophyOutline, ['Incentives', { due: 'payout' }]],
   ordersWithSeller: [mdiClockOutline, ['Orders', { direction: isRep ? undefined : 'outgoing', status: 'Placed' }]],
 });
 
