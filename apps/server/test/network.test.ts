@@ -41,6 +41,8 @@ it('measures cover, fill rate, delivery time and overdue money', async () => {
   ]);
   expect(await admin.all(networkRoutes.runningOut, {})).toEqual([]);
   await distributor.adjust({ soap: -61 }, 'damage');
+  // 6.95 days, which count as whole ones.
+  expect(await admin.all(networkRoutes.cover, { orgId: distributor.orgId })).toMatchObject([{ daysOfCover: 6 }]);
   expect(await superStockist.all(networkRoutes.runningOut, {})).toMatchObject([{ id: distributor.orgId, count: 1 }]);
 });
 

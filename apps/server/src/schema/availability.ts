@@ -4,7 +4,8 @@ import { sql, type RawBuilder } from 'kysely';
 export const expiredOn = (today: string, items = 'stockItems'): RawBuilder<number> => {
   const item = sql.table(items);
   return sql`(case when ${item}."nextExpiry" < ${today} then (
-    select coalesce(sum(dated."onHand"), 0) from "stockBatches" dated join batches using ("productId", "batchNo")
+    select cast(coalesce(sum(dated."onHand"), 0) as bigint)
+    from "stockBatches" dated join batches using ("productId", "batchNo")
     where dated."orgId" = ${item}."orgId" and dated."productId" = ${item}."productId" and batches.expiry < ${today}
   ) else 0 end)`;
 };

@@ -1,7 +1,7 @@
 import type { Page, PageRequest } from '@dms/domain/core';
 import { expressionBuilder, sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Reader } from '../../platform/commands';
-import { anyOf, matches, pageOfAll, unindexed, wordsOf, type Operand } from '../../platform/database';
+import { anyOf, matches, pageOfAll, unindexed, withRows, wordsOf, type Operand } from '../../platform/database';
 import type { Tables } from '../../schema';
 import type { Trade } from './parties';
 import { retailersOf } from './visibility';
@@ -151,9 +151,5 @@ export async function pageOfTrade<
       )
       .selectAll(),
   );
-  const page = await pageOfAll(queries, request, columns);
-
-  const ids = page.items.map(({ id }) => id);
-  const rows = await shown.where(anyOf(`${table}.id`, ids)).execute();
-  return { ...page, items: rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)) };
+  return withRows(await pageOfAll(queries, request, columns), shown, `${table}.id`);
 }

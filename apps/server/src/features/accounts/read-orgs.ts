@@ -3,7 +3,7 @@ import { found, type Input } from '@dms/domain/core';
 import { exposureOf, type AccountBalances } from '@dms/domain/receivables';
 import { sql } from 'kysely';
 import type { Reader } from '../../platform/commands';
-import { matches, pageBy } from '../../platform/database';
+import { matches, pageBy, unindexed, withRows } from '../../platform/database';
 import { actsAs, visibleOrgs } from '../access';
 
 const figures = ['creditLimit', 'creditDays', 'outstanding', 'onAccount', 'openOrders'] as const;
@@ -25,16 +25,17 @@ const withExposure = <Account extends AccountBalances>(org: Account) => ({ ...or
 export async function listOrgs(reader: Reader, input: Input<typeof orgRoutes.list>) {
   const { caller } = reader;
   const searched = /\d/.test(input.q ?? '') ? ['orgs.name', 'orgs.phone', 'orgs.gstin'] : ['orgs.name'];
-  let orgs = orgsWithAccounts(reader).where(matches(input.q, searched));
+  let orgs = reader.db.selectFrom('orgs').select(['name', 'id']).where(matches(input.q, searched));
   // Spelt out for each role, so that an index gives the order.
-  if (caller.role === 'salesRep') orgs = orgs.where('orgs.territory', '=', caller.territory).where(visibleOrgs(caller));
+  if (caller.role === 'salesRep')
+    orgs = orgs.where('orgs.territory', '=', caller.territory).where('orgs.type', '=', 'retailer');
   else if (caller.role !== 'admin') orgs = orgs.where('orgs.parentOrgId', '=', caller.orgId);
-  if (!input.type) orgs = orgs.where('orgs.type', '!=', 'company');
+  else if (!input.type) orgs = orgs.where('orgs.id', '!=', caller.orgId);
   for (const filter of ['type', 'territory', 'parentOrgId', 'kycStatus'] as const) {
     const value = input[filter];
-    if (value) orgs = orgs.where(`orgs.${filter}`, '=', value);
+    if (value) orgs = orgs.where(caller.role === 'admin' ? filter : unindexed(filter), '=', value);
   }
-  const page = await pageBy(orgs, input, ['orgs.name', 'orgs.id'], 'asc');
+  const page = await withRows(await pageBy(orgs, input, ['name', 'id'], 'asc'), orgsWithAccounts(reader), 'orgs.id');
   return { ...page, items: page.items.map(withExposure) };
 }
 

@@ -2,7 +2,7 @@ import type { User, userRoutes, UserStatus } from '@dms/domain/accounts';
 import { found, type Input } from '@dms/domain/core';
 import { sql } from 'kysely';
 import type { Command, Reader } from '../../platform/commands';
-import { matches, pageBy, type Db } from '../../platform/database';
+import { matches, pageBy, unindexed, withRows, wordsOf, type Db } from '../../platform/database';
 
 const statusOfUser = sql<UserStatus>`case
   when users.active then 'active'
@@ -20,13 +20,22 @@ const allUsers = (db: Db) =>
 export const getUser = async ({ db }: Reader, { id }: { id: string }): Promise<User> =>
   found(await allUsers(db).where('users.id', '=', id).executeTakeFirst());
 
-export function listUsers({ db }: Reader, input: Input<typeof userRoutes.list>) {
+export async function listUsers({ db }: Reader, input: Input<typeof userRoutes.list>) {
   const { orgId, role, status, q } = input;
-  let users = allUsers(db).where(matches(q, ['users.name', 'login', 'email', 'orgs.name']));
+  let users = db.selectFrom('users').select(['name', 'id']);
+  for (const word of wordsOf(q)) {
+    const named = db
+      .selectFrom('orgs')
+      .select('id')
+      .where(matches(word, ['name']));
+    users = users.where((eb) =>
+      eb.or([matches(word, ['name', 'login', 'email']), eb(unindexed('orgId'), 'in', named)]),
+    );
+  }
   if (orgId) users = users.where('orgId', '=', orgId);
   if (role) users = users.where('role', '=', role);
   if (status) users = users.where(statusOfUser, '=', status);
-  return pageBy(users, input, ['users.name', 'users.id'], 'asc');
+  return withRows(await pageBy(users, input, ['name', 'id'], 'asc'), allUsers(db), 'users.id');
 }
 
 /** Ends a command on an account. Its audit label is the organisation's name, which outlives an erasure. */

@@ -6,36 +6,38 @@ import { anyOf, total, type Db } from '../../platform/database';
 const HOUR_MS = 3_600_000;
 
 /** The ids of each seller's latest orders, so that the cost does not grow with its history. */
-const latestOrders = (db: Db, sellerIds: string[]) =>
-  db
-    .selectFrom('orgs as seller')
-    .innerJoin('orders as latest', (join) =>
-      join.on(sql<SqlBool>`latest.id in (
-        select id from orders where "sellerOrgId" = seller.id order by id desc limit ${sql.lit(SERVICE_SAMPLE)})`),
-    )
-    .where(anyOf('seller.id', sellerIds));
+async function latestOrdersOf(db: Db, sellerIds: string[]): Promise<string[]> {
+  if (sellerIds.length === 0) return [];
+  const ofEach = sellerIds.map(
+    (id) =>
+      sql`select * from (select id from orders where "sellerOrgId" = ${id} order by id desc limit ${sql.lit(SERVICE_SAMPLE)}) own`,
+  );
+  const { rows } = await sql<{ id: string }>`${sql.join(ofEach, sql` union all `)}`.execute(db);
+  return rows.map(({ id }) => id);
+}
 
 // An order that its buyer took back says nothing about the seller.
-const sellerIsDone = sql<SqlBool>`(latest.status in ('Dispatched', 'Delivered', 'Rejected') or (latest.status = 'Cancelled' and exists (
-  select 1 from "orderMoves" m join users on users.id = m."byUserId"
-  where m."orderId" = latest.id and m.status = 'Cancelled' and users."orgId" = seller.id)))`;
+const sellerIsDone = sql<SqlBool>`(latest.status in ('Dispatched', 'Delivered', 'Rejected') or (latest.status = 'Cancelled' and latest."sellerOrgId" = (
+  select users."orgId" from "orderMoves" m join users on users.id = m."byUserId"
+  where m."orderId" = latest.id and m.status = 'Cancelled' limit 1)))`;
 
 /** Gives each seller's fill rate and delivery time. */
 export async function serviceOf(db: Db, sellerIds: string[]) {
-  const fills = await latestOrders(db, sellerIds)
+  const latest = db.selectFrom('orders as latest').where(anyOf('latest.id', await latestOrdersOf(db, sellerIds)));
+  const fills = await latest
     .innerJoin('orderLines', 'orderLines.orderId', 'latest.id')
     .select([
-      'seller.id',
+      'latest.sellerOrgId as id',
       'latest.loweredPieces',
       total('sentPieces').as('sent'),
       total(sql`qty + "freeQty"`).as('kept'),
     ])
     .where(sellerIsDone)
-    .groupBy(['seller.id', 'latest.id', 'latest.loweredPieces'])
+    .groupBy('latest.id')
     .execute();
-  const arrivals = await latestOrders(db, sellerIds)
+  const arrivals = await latest
     .innerJoin('deliveryNotes', 'deliveryNotes.orderId', 'latest.id')
-    .select(['seller.id', 'latest.createdAt', 'receivedAt'])
+    .select(['latest.sellerOrgId as id', 'latest.createdAt', 'receivedAt'])
     .execute();
 
   return (sellerId: string) => {

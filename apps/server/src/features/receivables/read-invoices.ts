@@ -90,7 +90,8 @@ function invoicesMatching({ db, caller, today }: Reader, input: Filters) {
       'in',
       billsOf(db, db.selectFrom('deliveryNotes').select('id').where('orderId', '=', orderId)),
     );
-  if (productId && direction === 'sales') {
+  // A party's stock ledger names the notes that moved the product.
+  if (productId && (direction || caller.role !== 'admin')) {
     const moves = db.selectFrom('stockEntries').where('orgId', '=', caller.orgId).where('productId', '=', productId);
     invoices = invoices.where('id', 'in', billsOf(db, moves.select('refId as id')));
   }

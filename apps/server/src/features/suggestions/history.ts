@@ -11,13 +11,18 @@ const ORDERS_READ = 24;
 
 /** Each buyer's latest orders, but for those that were rejected or cancelled. */
 export async function purchasesOf({ db, today }: Reader, buyerOrgIds: string[]): Promise<Map<string, Purchase[]>> {
+  const since = startOfDate(addDays(today, -PURCHASE_DAYS));
+  const recent = db
+    .selectFrom('orders')
+    .select('id')
+    .where(anyOf('buyerOrgId', buyerOrgIds))
+    .where('createdAt', '>=', since);
   const latest = db
     .selectFrom('orders')
     .select(['id', 'buyerOrgId', 'createdAt'])
     .select(sql<number>`row_number() over (partition by "buyerOrgId" order by id desc)`.as('recency'))
-    .where(anyOf('buyerOrgId', buyerOrgIds))
-    .where('status', 'not in', ['Rejected', 'Cancelled'])
-    .where('createdAt', '>=', startOfDate(addDays(today, -PURCHASE_DAYS)));
+    .where('id', 'in', recent)
+    .where('status', 'not in', ['Rejected', 'Cancelled']);
   const orders = await db.selectFrom(latest.as('latest')).selectAll().where('recency', '<=', ORDERS_READ).execute();
   const heads = new Map(
     orders.map(({ id, buyerOrgId, createdAt }) => [id, { buyerOrgId, date: businessDate(createdAt) }]),

@@ -8,7 +8,7 @@ export { copyTables } from './copy';
 export { matches, total, unindexed, wordsOf, type Operand } from './expressions';
 export { anyOf } from './list-condition';
 export { migrate } from './migrate';
-export { pageBy, pageFrom, pageOfAll, readCursor } from './paging';
+export { pageBy, pageFrom, pageOfAll, readCursor, withRows } from './paging';
 export { prepared } from './prepared';
 
 /** A PostgreSQL, or else a SQLite file. */

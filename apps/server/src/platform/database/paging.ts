@@ -1,6 +1,7 @@
 import { field, refuse, type Page, type PageRequest } from '@dms/domain/core';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import * as z from 'zod';
+import { anyOf } from './list-condition';
 
 const position = z.array(field.anyText(300).or(z.int()));
 
@@ -72,4 +73,15 @@ export async function pageOfAll<Schema, From extends keyof Schema, Item>(
   const byPosition = new Map(pages.flat().map((row) => [positionOf(row).join(' '), row]));
   const rows = [...byPosition].sort(([a], [b]) => (a < b ? 1 : -1)).map(([, row]) => row);
   return pageFrom(rows, request.limit, positionOf);
+}
+
+/** The rows of a page that was found by its ids, which an index gives without a visit to the table. */
+export async function withRows<Schema, From extends keyof Schema, Item extends { id: string }>(
+  page: Page<{ id: string }>,
+  rows: SelectQueryBuilder<Schema, From, Item>,
+  idColumn: string,
+): Promise<Page<Item>> {
+  const ids = page.items.map(({ id }) => id);
+  const byId = new Map((await rows.where(anyOf(idColumn, ids)).execute()).map((row) => [row.id, row]));
+  return { ...page, items: ids.flatMap((id) => byId.get(id) ?? []) };
 }

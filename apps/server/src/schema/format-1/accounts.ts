@@ -26,11 +26,12 @@ export const accountTables = {
     },
     {
       indexes: [
-        { on: ['name', 'id'] },
-        { on: ['parentOrgId', 'name', 'id'] },
+        // The last columns are those that a search or a filter reads, so that it need not visit the table.
+        { on: ['name', 'id', 'phone', 'gstin'] },
+        { on: ['parentOrgId', 'name', 'id', 'territory'] },
         { on: ['territory', 'name', 'id'] },
-        { on: ['territory', 'type', 'name', 'id'] },
-        { on: ['type', 'name', 'id'] },
+        { on: ['type', 'territory', 'name', 'id'] },
+        { on: ['type', 'name', 'id', 'territory'] },
         { on: ['kycStatus', 'name', 'id'] },
         { on: ['type'], unique: true, where: "type = 'company'" },
       ],
@@ -59,7 +60,7 @@ export const accountTables = {
         { on: ['login'], unique: true },
         { on: ['email'], unique: true },
         { on: ['orgId'] },
-        { on: ['name', 'id'] },
+        { on: ['name', 'id', 'login', 'email', 'orgId', 'active', 'erasedAt', 'deletionRequestedAt'] },
         { on: ['role', 'name', 'id'] },
       ],
     },

@@ -13,6 +13,6 @@ export const notificationTables = {
       read: bool,
       at: instant,
     },
-    { key: ['userId', 'id'], indexes: [{ on: ['userId', 'read', 'id'], where: 'read = false' }], wide: true },
+    { key: ['userId', 'id'], indexes: [{ on: ['userId', 'read', 'id'], where: 'read = false' }] },
   ),
 };

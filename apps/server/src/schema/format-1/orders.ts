@@ -29,7 +29,7 @@ export const orderTables = {
     {
       indexes: [
         { on: ['number'], unique: true },
-        { on: ['buyerOrgId', 'id', 'kind'] },
+        { on: ['buyerOrgId', 'id', 'kind', 'createdAt'] },
         { on: ['sellerOrgId', 'id', 'kind', 'buyerOrgId'] },
         { on: ['buyerOrgId', 'status', 'id', 'sellerOrgId'], where: "status != 'Delivered'" },
       ],
