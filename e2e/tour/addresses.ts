@@ -10,7 +10,7 @@ const lists: Record<string, string> = {
   Account: 'invoices',
   Batch: 'batches',
   BuyerPrices: 'orgs?parentOrgId={own}',
-  Contest: 'delivery-notes?status=ReceivedWithShortage&direction=incoming',
+  Contest: 'delivery-notes?status=ReceivedWithShortage&direction=outgoing',
   Delivery: 'delivery-notes',
   Dispatch: 'orders?status=Approved&direction=incoming',
   Grn: 'delivery-notes?status=Dispatched',
