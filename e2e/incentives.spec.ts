@@ -24,7 +24,7 @@ test('the admin starts a rule, a shop watches its way to the slab, and is paid',
   shiftClock(32);
   const later = await open(await world.signIn('admin'), '/', { on: 'desk' });
   await text(later, 'Incentives to approve').click();
-  await row(later, '₹20.00').click();
+  await row(later, 'Ganesh Kirana').click();
   await button(later, 'Approve').click();
   await later.getByRole('dialog').getByRole('button', { name: 'Approve' }).click();
   await button(later, 'Record payout').click();

@@ -18,7 +18,7 @@ test('check 4: a new product and its stock reach the open catalog of a retailer'
   await text(admin, 'Hair Oil').click();
   await input(admin, 'Quantity coming in').fill('10');
   await button(admin, 'Save').click();
-  await expect(text(shop, /Available:? 10\b/)).toBeVisible();
+  await expect(text(shop, /Available:?\s10\b/)).toBeVisible();
 });
 
 test('check 5: a scheme made by the admin puts free pieces in the cart, and the order reaches the seller', async ({
