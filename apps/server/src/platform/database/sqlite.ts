@@ -33,6 +33,8 @@ export async function openSqlite(file: string): Promise<Database> {
     async snapshot(work) {
       const own = new SqliteConnection(file, { readonly: true });
       try {
+        // `verify` sorts whole ledgers, which would take gigabytes of memory.
+        own.sqlite.pragma('temp_store = file');
         own.runNow('begin');
         return await work(new Db(own));
       } finally {
