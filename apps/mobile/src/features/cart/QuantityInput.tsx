@@ -13,7 +13,7 @@ export function QuantityInput({ buyer, product }: { buyer: Buyer; product: Omit<
       width={112}
       align="right"
       label={t('quantityOf', { name: product.name })}
-      placeholder={product.caseSize > 1 ? t('caseIs', { pieces: product.caseSize }) : t('qty')}
+      placeholder={product.caseSize > 1 ? t('caseOf', { pieces: product.caseSize }) : t('qty')}
       caseSize={product.caseSize}
       value={qty || null}
       onChange={(typed) => putInCart(buyer, [{ ...product, qty: typed ?? 0 }])}

@@ -24,7 +24,7 @@ export const useText = defineStrings('cart', {
     'फिर उसी ख़रीदार के दाम और उसके विक्रेता का स्टॉक दिखेगा।',
   ],
   takenAt: ['How the order was taken', 'ऑर्डर कैसे लिया गया'],
-  caseIs: ['1 cs = {{pieces}}', '1 पेटी = {{pieces}}'],
+  caseOf: ['Case of {{pieces}}', 'पेटी में {{pieces}}'],
   qty: ['Qty', 'मात्रा'],
   price: ['Price', 'दाम'],
   out: ['Out of stock', 'स्टॉक ख़त्म'],
