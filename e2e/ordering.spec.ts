@@ -188,3 +188,15 @@ test('an order is lowered to the stock in one step, leaving room for its free pi
   await button(seller, 'Approve with these quantities').click();
   await expect.poll(() => world.retailer.order(order)).toMatchObject({ lines: [{ qty: 20, freeQty: 2 }] });
 });
+
+test('a repeated order leaves out what has run out, in one tap', async ({ world, open }) => {
+  await world.addProduct('oil', { stock: 5 });
+  await world.delivered({ soap: 6, oil: 5 });
+  const shop = await open(world.retailer, '/');
+  await button(shop, 'Order again').click();
+  await expect(text(shop, '1 product is not available')).toBeVisible();
+  await button(shop, 'Leave out').click();
+  await button(shop, 'Place order').click();
+  await expect(text(shop, 'Order ORD-1002 placed')).toBeVisible();
+  expect(await world.retailer.account()).toMatchObject({ exposure: rupees(1_700) });
+});

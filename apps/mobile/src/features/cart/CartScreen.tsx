@@ -24,6 +24,7 @@ import { rowsOf, useCartColumns, type CartRow } from './cartColumns';
 import { agreeTotal, emptyCart, tidyCart, useDraft, type Draft } from './drafts';
 import { QuickEntry } from './QuickEntry';
 import { useText } from './strings';
+import { Unavailable } from './Unavailable';
 import { usePlaceOrder, type TakenAt } from './usePlaceOrder';
 import { usePricedCart } from './usePricedCart';
 
@@ -120,6 +121,7 @@ const Cart = memo(function Cart({ buyerOrgId, draft }: { buyerOrgId: string; dra
             ) : (
               place.refusal && <Banner tone="bad" message={f.phrase(place.refusal.sentence)} />
             )}
+            {draft && !draft.attempt && <Unavailable buyer={draft.buyer} rows={rows} />}
             {problem ? <Banner tone="bad" message={messageOf(problem)} /> : null}
           </Stack>
         }
