@@ -3,7 +3,7 @@ import type { NativeStackHeaderProps } from '@react-navigation/native-stack';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack, useCommonText, useOnline } from '../platform';
-import { Icon, IconButton, OnBoardContext, space, Text, useColors, useIsWide } from '../ui';
+import { HEADER_HEIGHT, Icon, IconButton, OnBoardContext, space, Text, useColors, useIsWide } from '../ui';
 import { features } from './features';
 import { isOnRail, isTab, useScreenMap } from './screenMap';
 
@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 56,
+    minHeight: HEADER_HEIGHT,
     gap: space.xs,
     paddingLeft: space.lg,
     paddingRight: space.xs,

@@ -4,6 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { inLanguage, useCommonText, useLanguage, useMe } from '../platform';
 import {
+  HEADER_HEIGHT,
   Icon,
   Inline,
   Logo,
@@ -88,7 +89,7 @@ export function Rail({ trail }: { trail: string[] }) {
 
 const styles = StyleSheet.create({
   rail: { width: 236 * textScale, borderRightWidth: 1, borderColor: pressOnBoard },
-  owner: { paddingHorizontal: space.md, paddingVertical: space.sm, minHeight: 56 },
+  owner: { paddingHorizontal: space.md, paddingVertical: space.sm, minHeight: HEADER_HEIGHT },
   links: { paddingTop: space.sm, paddingBottom: space.xl },
   link: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: TARGET, paddingHorizontal: space.lg },
   mark: { padding: space.xs, borderRadius: radius.field },

@@ -23,7 +23,7 @@ export function Board({ label, value, note, aside, children }: Props) {
             <Words variant="small">{label}</Words>
             <View style={styles.headline}>
               <Words variant="figure">{value}</Words>
-              {aside}
+              {aside ? <View style={styles.aside}>{aside}</View> : null}
             </View>
             <Words variant="small">{note}</Words>
           </View>
@@ -37,6 +37,7 @@ export function Board({ label, value, note, aside, children }: Props) {
 const styles = StyleSheet.create({
   board: { borderRadius: radius.board, padding: space.xs },
   keyline: { borderRadius: radius.board - 3, borderWidth: 1.5, padding: space.lg, gap: space.md },
+  aside: { maxWidth: '100%', paddingVertical: space.xs },
   headline: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -48,6 +48,7 @@ export { Fact, Section } from './Section';
 export { Shield } from './Shield';
 export { Amount, OnBoardContext, Text } from './Text';
 export {
+  HEADER_HEIGHT,
   pressOnBoard,
   radius,
   SIGN_FONT,

@@ -48,6 +48,7 @@ export type Tone = 'good' | 'info' | 'warn' | 'bad' | 'muted';
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { field: 4, button: 6, board: 10 };
 export const TARGET = 48;
+export const HEADER_HEIGHT = 56;
 export const SIGN_FONT = 'BarlowSemiCondensed';
 export const signFontStack = Platform.OS === 'web' ? `${SIGN_FONT}, system-ui, sans-serif` : SIGN_FONT;
 export const scrim = 'rgba(0, 0, 0, 0.55)';

@@ -6,7 +6,7 @@ import { useCommonText } from '../../platform';
 import { IconButton } from '../Button';
 import { Footer } from '../Screen';
 import { OnBoardContext, Text } from '../Text';
-import { radius, scrim, space, useColors, useIsWide } from '../theme';
+import { HEADER_HEIGHT, radius, scrim, space, useColors, useIsWide } from '../theme';
 
 export interface DialogProps {
   title: string;
@@ -39,7 +39,7 @@ export function DialogFrame({
               styles.sheet,
               wide && styles.window,
               tall && styles.tall,
-              { backgroundColor: colors.surface, marginTop: insets.top + space.xl, paddingBottom: insets.bottom },
+              { backgroundColor: colors.surface, marginTop: insets.top + HEADER_HEIGHT, paddingBottom: insets.bottom },
             ]}
           >
             <View style={styles.header}>
