@@ -1,5 +1,5 @@
 import { mdiCheck, mdiCheckboxBlankOutline, mdiCheckboxMarked } from '@mdi/js';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -10,6 +10,9 @@ export interface Option<Value extends string = string> {
   label: string;
   detail?: string;
 }
+
+export const labelled = <Value extends string>(values: readonly Value[], labelOf: (value: Value) => string) =>
+  values.map((value) => ({ value, label: labelOf(value) }));
 
 interface TabsProps<Value extends string> {
   options: readonly Option<Value>[];
@@ -84,6 +87,9 @@ export function Chip({ label, selected, icon, role = icon ? 'button' : 'checkbox
   );
 }
 
+/** A chip's target is taller than it looks, which is gap enough between lines. */
+export const Chips = (props: ViewProps) => <View {...props} style={styles.chips} />;
+
 interface CheckboxProps {
   label: string;
   checked: boolean;
@@ -130,6 +136,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 3,
     borderColor: 'transparent',
   },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   chipTarget: {
     minHeight: TARGET,
     minWidth: TARGET,

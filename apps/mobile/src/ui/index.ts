@@ -1,7 +1,7 @@
 export { Banner } from './Banner';
 export { Board } from './Board';
 export { Button, IconButton, type ButtonProps } from './Button';
-export { Checkbox, Chip, Tabs, type Option } from './choices';
+export { Checkbox, Chip, Chips, labelled, Tabs, type Option } from './choices';
 export { Dialog } from './dialogs/Dialog';
 export { OptionsDialog } from './dialogs/OptionsDialog';
 export { QuestionHost } from './dialogs/QuestionHost';
@@ -9,7 +9,7 @@ export { askReason, confirm } from './dialogs/questions';
 export { RecordPickerDialog } from './dialogs/RecordPickerDialog';
 export { EmptyState, ScreenIconContext } from './EmptyState';
 export { AddressFields, StateField } from './forms/addressFields';
-export { ChoiceField, MultiSelectField, RecordField, SelectField, SwitchField } from './forms/choiceFields';
+export { ChoiceField, MultiSelectField, RecordField, SelectField, CheckboxField } from './forms/choiceFields';
 export { FormDialog, OfflineNotice, Submit } from './forms/Submit';
 export {
   CountField,

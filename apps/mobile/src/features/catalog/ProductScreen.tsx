@@ -15,7 +15,7 @@ import {
   Section,
   Stack,
   Submit,
-  SwitchField,
+  CheckboxField,
   TextField,
   useField,
   useSchemaForm,
@@ -63,8 +63,8 @@ function ProductForm({ product }: { product?: PricedProduct }) {
             error={picture.error}
             onChange={picture.onChange}
           />
-          <SwitchField form={form} name="tracksBatches" label={t('tracksBatches')} />
-          <SwitchField form={form} name="active" label={t('onSale')} />
+          <CheckboxField form={form} name="tracksBatches" label={t('tracksBatches')} />
+          <CheckboxField form={form} name="active" label={t('onSale')} />
         </Section>
         <Stack gap="lg">
           <Section title={t('priceAndTax')}>

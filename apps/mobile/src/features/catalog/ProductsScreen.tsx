@@ -40,7 +40,7 @@ export default function ProductsScreen() {
         { label: t('importProducts'), onPress: () => navigate('Import', { kind: 'products' }) },
         { label: t('addProduct'), kind: 'next', onPress: () => navigate('Product') },
       ]}
-      empty={{ title: t('none'), message: t('noneHint') }}
+      empty={{ title: t('none'), message: t('addFirst') }}
     />
   );
 }

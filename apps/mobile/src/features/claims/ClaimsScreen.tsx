@@ -17,7 +17,7 @@ export default function ClaimsScreen() {
         {
           name: 'status',
           label: common('status'),
-          options: claimStatuses.map((value) => ({ value, label: f.phrase(claimStatusNames[value]) })),
+          options: f.options(claimStatuses, claimStatusNames),
         },
       ]}
       columns={[

@@ -25,7 +25,7 @@ export default function DeliveriesScreen() {
         {
           name: 'status',
           label: common('status'),
-          options: noteStatuses.map((value) => ({ value, label: f.phrase(noteStatusNames[value]) })),
+          options: f.options(noteStatuses, noteStatusNames),
         },
       ]}
       columns={[

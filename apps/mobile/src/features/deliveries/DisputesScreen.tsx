@@ -19,7 +19,7 @@ export default function DisputesScreen() {
         {
           name: 'status',
           label: common('status'),
-          options: disputeStatuses.map((value) => ({ value, label: f.phrase(disputeStatusNames[value]) })),
+          options: f.options(disputeStatuses, disputeStatusNames),
         },
       ]}
       columns={[

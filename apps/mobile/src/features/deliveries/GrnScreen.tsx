@@ -1,7 +1,21 @@
 import { deliveryRefusals, deliveryRoutes, type DeliveryDetail, type DeliveryLine } from '@dms/domain/deliveries';
 import { useState } from 'react';
 import { replace, useCommand, useFormat, useMe, useParams, useRead } from '../../platform';
-import { Actions, Banner, Board, Button, Chip, Field, Inline, Input, LinesList, Loaded, Stack, Text } from '../../ui';
+import {
+  Actions,
+  Banner,
+  Board,
+  Button,
+  Chip,
+  Chips,
+  Field,
+  Inline,
+  Input,
+  LinesList,
+  Loaded,
+  Stack,
+  Text,
+} from '../../ui';
 import { PhotoField } from '../uploads';
 import { useText } from './strings';
 import { useGoodsColumns } from './useGoodsColumns';
@@ -47,11 +61,11 @@ function GrnForm({ note }: { note: DeliveryDetail }) {
         <Field label={t('shortage')} error={error}>
           <Input label={t('reasonOf', { name })} value={reasons[key] ?? ''} onChangeText={explain} />
         </Field>
-        <Inline wrap gap="sm">
+        <Chips>
           {[t('missing'), t('damaged')].map((reason) => (
             <Chip key={reason} label={reason} selected={reasons[key] === reason} onPress={() => explain(reason)} />
           ))}
-        </Inline>
+        </Chips>
         <Inline gap="lg">
           <Stack grow>
             <Text variant="small">{t('refusedHint', { missing: f.pieces(missingOf(line), line.caseSize) })}</Text>

@@ -46,7 +46,7 @@ export default function DeskScreen() {
         {
           name: 'status',
           label: common('status'),
-          options: openStatuses.map((value) => ({ value, label: f.phrase(orderStatusNames[value]) })),
+          options: f.options(openStatuses, orderStatusNames),
         },
       ]}
       columns={columns}

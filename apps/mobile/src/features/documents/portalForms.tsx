@@ -1,6 +1,6 @@
 import { portalRoutes, transportModes, type PortalState } from '@dms/domain/accounting';
 import { useCommonText } from '../../platform';
-import { ChoiceField, CountField, DateField, FormDialog, TextField, useCommandForm } from '../../ui';
+import { ChoiceField, CountField, DateField, FormDialog, labelled, TextField, useCommandForm } from '../../ui';
 import { useText } from './strings';
 
 interface Props {
@@ -38,7 +38,7 @@ export function TransportDialog({ document: { id, transport }, onClose }: Props)
     onDone: onClose,
   });
   const byRoad = form.watch('mode') === 'road';
-  const modes = transportModes.map((value) => ({ value, label: t(value) }));
+  const modes = labelled(transportModes, t);
   return (
     <FormDialog form={form} title={t('transport')} label={common('save')} onClose={onClose}>
       <ChoiceField form={form} name="mode" label={t('mode')} options={modes} />

@@ -24,7 +24,7 @@ export default function BeatsScreen() {
   const [editing, setEditing] = useState<ShopBeats>();
   const territories =
     useRead(orgRoutes.territories, { limit: limits.pageSize }, { enabled: isAdmin }).data?.items ?? [];
-  const days = weekdays.map((value) => ({ value, label: f.phrase(weekdayNames[value]) }));
+  const days = f.options(weekdays, weekdayNames);
   return (
     <>
       <RecordList

@@ -39,7 +39,7 @@ export function NoOrderDialog({ shop, onClose, onDone }: Props) {
         form={form}
         name="reason"
         label={common('reason')}
-        options={noOrderReasons.map((value) => ({ value, label: f.phrase(visitOutcomeNames[value]) }))}
+        options={f.options(noOrderReasons, visitOutcomeNames)}
       />
       <TextField form={form} name="note" label={t('note')} optional={form.watch('reason') !== 'other'} multiline />
     </Dialog>

@@ -22,7 +22,7 @@ export default function VisitsScreen() {
         {
           name: 'outcome',
           label: t('outcome'),
-          options: visitOutcomes.map((value) => ({ value, label: f.phrase(visitOutcomeNames[value]) })),
+          options: f.options(visitOutcomes, visitOutcomeNames),
         },
         { name: 'territory', label: territory ?? t('territory'), kind: 'link' },
       ]}

@@ -22,7 +22,7 @@ export default function IncentivesScreen() {
         {
           name: 'status',
           label: common('status'),
-          options: incentiveStatuses.map((value) => ({ value, label: f.phrase(incentiveStatusNames[value]) })),
+          options: f.options(incentiveStatuses, incentiveStatusNames),
         },
       ]}
       header={

@@ -13,6 +13,7 @@ import {
   ChoiceField,
   FormDialog,
   Inline,
+  labelled,
   MoneyField,
   MultiSelectField,
   PercentField,
@@ -53,12 +54,7 @@ export function RuleDialog({ rule, onClose }: { rule?: IncentiveRuleDetail; onCl
   return (
     <FormDialog form={form} title={rule?.name ?? t('addRule')} label={common('save')} onClose={onClose}>
       <TextField form={form} name="name" label={common('name')} />
-      <MultiSelectField
-        form={form}
-        name="orgTypes"
-        label={t('tiers')}
-        options={partnerTypes.map((value) => ({ value, label: common(value) }))}
-      />
+      <MultiSelectField form={form} name="orgTypes" label={t('tiers')} options={labelled(partnerTypes, common)} />
       <RecordField
         form={form}
         name="productIds"
@@ -78,7 +74,7 @@ export function RuleDialog({ rule, onClose }: { rule?: IncentiveRuleDetail; onCl
               form={form}
               name={`slabs.${index}.kind`}
               label={t('rewardKind')}
-              options={rewardKinds.map((value) => ({ value, label: t(value) }))}
+              options={labelled(rewardKinds, t)}
             />
             <RewardField form={form} name={`slabs.${index}.value`} label={t('reward')} />
           </Section>

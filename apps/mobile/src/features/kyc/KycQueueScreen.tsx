@@ -2,7 +2,7 @@ import { partnerTypes } from '@dms/domain/core';
 import { kycRoutes } from '@dms/domain/kyc';
 import { mdiCardAccountDetailsOutline } from '@mdi/js';
 import { navigate, useCommonText, useFormat } from '../../platform';
-import { RecordList } from '../../ui';
+import { labelled, RecordList } from '../../ui';
 import { KycReview } from './KycReviewScreen';
 import { KycShield, useKycStatusOptions } from './KycShield';
 import { useText } from './strings';
@@ -21,7 +21,7 @@ export default function KycQueueScreen() {
       keyOf={({ orgId }) => orgId}
       filters={[
         { name: 'status', label: common('status'), kind: 'tabs', options: statuses, initial: 'Submitted' },
-        { name: 'type', label: t('type'), options: partnerTypes.map((value) => ({ value, label: common(value) })) },
+        { name: 'type', label: t('type'), options: labelled(partnerTypes, common) },
       ]}
       columns={[
         { title: t('partner'), cell: ({ orgName }) => orgName },

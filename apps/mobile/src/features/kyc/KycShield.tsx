@@ -13,5 +13,5 @@ export function KycShield({ status, named }: { status: KycStatus; named?: boolea
 
 export function useKycStatusOptions() {
   const f = useFormat();
-  return kycStatuses.map((value) => ({ value, label: f.phrase(kycStatusNames[value]) }));
+  return f.options(kycStatuses, kycStatusNames);
 }

@@ -67,7 +67,7 @@ function Products({ orgId }: Props) {
         },
       ]}
       onOpen={useLinks(orgId).product}
-      empty={{ title: t('noProducts') }}
+      empty={{ title: t('noSales'), message: t('noProducts') }}
     />
   );
 }
@@ -100,7 +100,7 @@ function Cover({ orgId }: Props) {
         },
       ]}
       onOpen={useLinks(orgId).product}
-      empty={{ title: t('noProducts') }}
+      empty={{ title: t('noSales'), message: t('noProducts') }}
     />
   );
 }

@@ -15,7 +15,7 @@ export const useText = defineStrings('network', {
   noSales: ['No sales', 'बिक्री नहीं'],
   fillRate: ['Fill rate', 'पूर्ति दर'],
   deliveryTime: ['Order to delivery', 'ऑर्डर से डिलीवरी'],
-  overdue: ['Owes overdue', 'देय से ज़्यादा बकाया'],
+  overdue: ['Owes overdue', 'समय बीता बकाया'],
   overdueFromBuyers: ['Overdue from buyers', 'ख़रीदारों पर देर का बकाया'],
   lastOrder: ['Last order', 'आख़िरी ऑर्डर'],
   never: ['Never', 'कभी नहीं'],

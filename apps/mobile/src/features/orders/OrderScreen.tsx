@@ -1,11 +1,12 @@
 import { limits } from '@dms/domain/core';
 import { deliveryRoutes } from '@dms/domain/deliveries';
-import { orderChannelNames, orderRoutes, orderStatusNames, type OrderDetail } from '@dms/domain/orders';
+import { orderChannelNames, orderRoutes, type OrderDetail } from '@dms/domain/orders';
 import { navigate, useCommonText, useFormat, useOnline, useParams, useRead, type ReadState } from '../../platform';
-import { Banner, Board, LinesList, Loaded, Row, Section, Stack, Timeline } from '../../ui';
+import { Banner, Board, LinesList, Loaded, Row, Section, Stack, type Column } from '../../ui';
 import { NoteShield } from '../deliveries';
 import { useBilledQuantity } from '../receivables';
 import { OrderActions } from './OrderActions';
+import { OrderRoad } from './OrderRoad';
 import { useOrdersCopy } from './ordersCopy';
 import { OrderShield } from './OrderShield';
 import { useText } from './strings';
@@ -26,6 +27,13 @@ export function OrderView({ id }: { id: string }) {
   const quantityOf = useBilledQuantity();
   const query = useOrder(id);
   const notes = useRead(deliveryRoutes.list, { orderId: id, limit: limits.pageSize }).data?.items ?? [];
+  const sent: Column<OrderDetail['lines'][number]> = {
+    title: t('sent'),
+    cell: (line) => line.sentPieces > 0 && f.pieces(line.sentPieces, line.caseSize),
+    width: 80,
+    phone: 'fact',
+    align: 'right',
+  };
   return (
     <Loaded query={query}>
       {(order) => (
@@ -49,15 +57,7 @@ export function OrderView({ id }: { id: string }) {
               )}
               {order.shortOfStock && <Banner tone="warn" message={t('short')} />}
               <Section title={t('timeline')}>
-                <Timeline
-                  steps={order.timeline.map(({ status, at, byName, note }) => ({
-                    title: f.phrase(orderStatusNames[status]),
-                    detail: [f.instant(at), byName, note && status === 'Placed' ? t('overridden', { note }) : note]
-                      .filter(Boolean)
-                      .join(' · '),
-                    state: status === 'Rejected' || status === 'Cancelled' ? 'stopped' : 'done',
-                  }))}
-                />
+                <OrderRoad order={order} />
               </Section>
               {notes.length > 0 && (
                 <Section title={t('notes')} flush>
@@ -75,7 +75,7 @@ export function OrderView({ id }: { id: string }) {
             </Stack>
           }
           columns={[
-            { title: common('product'), cell: (line) => line.name, flex: 2 },
+            { title: common('product'), cell: (line) => line.name, flex: 1.8 },
             {
               title: t('notesOnLine'),
               cell: ({ offers, schemeId, askedQty, caseSize }) =>
@@ -86,6 +86,7 @@ export function OrderView({ id }: { id: string }) {
                   .filter(Boolean)
                   .join(' · '),
               phone: 'below',
+              flex: 1.4,
             },
             {
               title: common('quantity'),
@@ -94,13 +95,7 @@ export function OrderView({ id }: { id: string }) {
               align: 'right',
             },
             { title: t('price'), cell: (line) => f.rupees(line.price), phone: 'fact', align: 'right', width: 90 },
-            {
-              title: t('sent'),
-              cell: (line) => line.sentPieces > 0 && f.pieces(line.sentPieces, line.caseSize),
-              width: 80,
-              phone: 'fact',
-              align: 'right',
-            },
+            ...(order.lines.some(({ sentPieces }) => sentPieces > 0) ? [sent] : []),
             {
               title: common('amount'),
               cell: (line) => f.rupees(line.qty * line.price - line.discount),

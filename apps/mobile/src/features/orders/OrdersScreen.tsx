@@ -59,7 +59,7 @@ export default function OrdersScreen() {
     {
       name: 'status',
       label: common('status'),
-      options: orderStatuses.map((value) => ({ value, label: f.phrase(orderStatusNames[value]) })),
+      options: f.options(orderStatuses, orderStatusNames),
     },
     { name: 'buyerOrgId', label: common('buyer'), kind: 'link' },
   ];

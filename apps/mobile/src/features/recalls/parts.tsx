@@ -2,7 +2,7 @@ import { partnerTypes, sumBy } from '@dms/domain/core';
 import { recallRoutes, type BatchHolder, type BatchTrace, type Recall } from '@dms/domain/recalls';
 import type { ReactNode } from 'react';
 import { navigate, useCommonText, useFormat, useMe } from '../../platform';
-import { Meter, RecordList, Section, Shield, Text, type Column } from '../../ui';
+import { labelled, Meter, RecordList, Section, Shield, Text, type Column } from '../../ui';
 import { useText } from './strings';
 
 export function RecallShield({ recall: { progress, held } }: { recall: Recall }) {
@@ -70,7 +70,7 @@ export function Holders({ batch: { productId, batchNo, caseSize }, header, foote
       route={recallRoutes.holders}
       request={{ productId, batchNo }}
       filters={[
-        { name: 'type', label: t('tier'), options: partnerTypes.map((value) => ({ value, label: common(value) })) },
+        { name: 'type', label: t('tier'), options: labelled(partnerTypes, common) },
         { name: 'holding', label: t('holdingOnly'), kind: 'toggle' },
       ]}
       header={

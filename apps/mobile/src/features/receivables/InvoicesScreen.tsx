@@ -25,10 +25,7 @@ export default function InvoicesScreen() {
         {
           name: 'status',
           label: common('status'),
-          options: [
-            { value: 'open', label: t('open') },
-            ...invoiceStatuses.map((value) => ({ value, label: f.phrase(invoiceStatusNames[value]) })),
-          ],
+          options: [{ value: 'open', label: t('open') }, ...f.options(invoiceStatuses, invoiceStatusNames)],
         },
         { name: 'from', label: common('from'), kind: 'date' },
         { name: 'to', label: common('to'), kind: 'date' },

@@ -9,7 +9,7 @@ export const today = () => businessDate(new Date());
 
 export function useModeOptions() {
   const f = useFormat();
-  return paymentModes.map((value) => ({ value, label: f.phrase(paymentModeNames[value]) }));
+  return f.options(paymentModes, paymentModeNames);
 }
 
 /** For any form whose input includes the domain's `paymentFields`. */

@@ -26,7 +26,7 @@ export default function PaymentReportsScreen() {
         {
           name: 'status',
           label: common('status'),
-          options: paymentReportStatuses.map((value) => ({ value, label: f.phrase(paymentReportStatusNames[value]) })),
+          options: f.options(paymentReportStatuses, paymentReportStatusNames),
         },
         {
           name: 'direction',

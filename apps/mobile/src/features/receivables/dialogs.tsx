@@ -1,7 +1,7 @@
 import { accountRoutes, paymentRoutes, type Account, type Invoice } from '@dms/domain/receivables';
 import { useWatch } from 'react-hook-form';
 import { useCommonText } from '../../platform';
-import { DateField, FormDialog, MoneyField, SwitchField, Text, TextField, useCommandForm } from '../../ui';
+import { DateField, FormDialog, MoneyField, CheckboxField, Text, TextField, useCommandForm } from '../../ui';
 import { PaymentFields, today } from './PaymentFields';
 import { useText } from './strings';
 
@@ -79,7 +79,7 @@ export function OpeningBalanceDialog({ account: { sellerOrgId, buyerOrgId }, onC
       <MoneyField form={form} name="amount" label={isAdvance ? common('amount') : t('unpaidPart')} />
       <DateField form={form} name="date" label={common('date')} max={today()} />
       {!isAdvance && <DateField form={form} name="dueDate" label={t('due')} optional />}
-      <SwitchField form={form} name="inBuyersFavour" label={t('inBuyersFavour')} />
+      <CheckboxField form={form} name="inBuyersFavour" label={t('inBuyersFavour')} />
     </FormDialog>
   );
 }

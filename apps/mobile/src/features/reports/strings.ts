@@ -16,7 +16,7 @@ export const useText = defineStrings('reports', {
   outstanding: ['Outstanding', 'बकाया'],
   receivable: ['Receivable', 'वसूली बाक़ी'],
   shopsOwe: ['Your shops owe', 'आपकी दुकानों का बकाया'],
-  overdue: ['{{amount}} overdue', '{{amount}} अतिदेय'],
+  overdue: ['{{amount}} overdue', '{{amount}} का समय बीता'],
   creditAt: ['Credit used at {{seller}}', '{{seller}} पर इस्तेमाल हुआ उधार'],
   creditUsed: ['{{used}} of {{limit}}', '{{limit}} में से {{used}}'],
   todaysShops: ["Today's shops", 'आज की दुकानें'],

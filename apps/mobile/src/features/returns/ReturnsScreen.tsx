@@ -20,7 +20,7 @@ export default function ReturnsScreen() {
         {
           name: 'status',
           label: common('status'),
-          options: returnStatuses.map((value) => ({ value, label: f.phrase(returnStatusNames[value]) })),
+          options: f.options(returnStatuses, returnStatusNames),
         },
         {
           name: 'direction',

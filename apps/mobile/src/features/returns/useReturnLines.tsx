@@ -1,7 +1,7 @@
 import { returnConditions, type ReturnCondition } from '@dms/domain/returns';
 import { useState } from 'react';
 import { useCommonText } from '../../platform';
-import { Select, type Column } from '../../ui';
+import { labelled, Select, type Column } from '../../ui';
 import { lineName, usePieceCounts } from '../deliveries';
 import { useText } from './strings';
 
@@ -19,7 +19,7 @@ export interface EditableLine {
 
 export function useConditionOptions() {
   const t = useText();
-  return returnConditions.map((value) => ({ value, label: t(value) }));
+  return labelled(returnConditions, t);
 }
 
 /** A count and a condition for each line, as columns and as the lines to send. */

@@ -21,6 +21,7 @@ import {
   DateField,
   FormDialog,
   Inline,
+  labelled,
   MoneyField,
   MultiSelectField,
   PercentField,
@@ -117,12 +118,7 @@ export function SchemeDialog({ scheme, onClose }: { scheme?: SchemeDetail; onClo
   return (
     <FormDialog form={form} title={scheme?.name ?? t('add')} label={common('save')} onClose={onClose}>
       <TextField form={form} name="name" label={common('name')} />
-      <ChoiceField
-        form={form}
-        name="type"
-        label={t('terms')}
-        options={schemeTypes.map((value) => ({ value, label: t(value) }))}
-      />
+      <ChoiceField form={form} name="type" label={t('terms')} options={labelled(schemeTypes, t)} />
       <Slabs form={form} />
       <RecordField
         form={form}
@@ -134,12 +130,7 @@ export function SchemeDialog({ scheme, onClose }: { scheme?: SchemeDetail; onClo
         optionOf={({ id, name, sku }) => ({ value: id, label: name, detail: sku })}
         known={scheme?.products.map(({ id, name }) => ({ value: id, label: name }))}
       />
-      <MultiSelectField
-        form={form}
-        name="orgTypes"
-        label={t('tiers')}
-        options={partnerTypes.map((value) => ({ value, label: common(value) }))}
-      />
+      <MultiSelectField form={form} name="orgTypes" label={t('tiers')} options={labelled(partnerTypes, common)} />
       <RecordField
         form={form}
         name="territories"

@@ -2,7 +2,7 @@ import { partnerTypes } from '@dms/domain/core';
 import { lastDayOf, schemeRoutes, schemeStatuses, termsInWords } from '@dms/domain/schemes';
 import { useState } from 'react';
 import { navigate, useCommonText, useFormat, useMe } from '../../platform';
-import { RecordList } from '../../ui';
+import { labelled, RecordList } from '../../ui';
 import { SchemeDialog } from './SchemeDialog';
 import { SchemeView } from './SchemeScreen';
 import { SchemeShield } from './SchemeShield';
@@ -19,12 +19,12 @@ export default function SchemesScreen() {
   const statusFilter = {
     name: 'status',
     label: common('status'),
-    options: schemeStatuses.map((value) => ({ value, label: t(value) })),
+    options: labelled(schemeStatuses, t),
   };
   const tierFilter = {
     name: 'tier',
     label: t('tiers'),
-    options: partnerTypes.map((value) => ({ value, label: common(value) })),
+    options: labelled(partnerTypes, common),
   };
   return (
     <>

@@ -11,7 +11,7 @@ import {
 import { mdiTrayArrowDown } from '@mdi/js';
 import { useState } from 'react';
 import { messageOf, pickFile, useCommand, useDownload, useFormat, useMe, useParams } from '../../platform';
-import { Actions, Banner, Button, Chip, Inline, Screen, Section, Text } from '../../ui';
+import { Actions, Banner, Button, Chip, Chips, Inline, Screen, Section, Text } from '../../ui';
 import { Imported } from './Imported';
 import { Preview } from './Preview';
 import { useText } from './strings';
@@ -79,7 +79,7 @@ export default function ImportScreen() {
     >
       {kinds.length > 1 && (
         <Section title={t('what')}>
-          <Inline wrap gap="sm">
+          <Chips>
             {kinds.map((option) => (
               <Chip
                 key={option}
@@ -88,7 +88,7 @@ export default function ImportScreen() {
                 onPress={() => setChosen({ kind: option, over: linked })}
               />
             ))}
-          </Inline>
+          </Chips>
         </Section>
       )}
       <Section title={t(kind)}>

@@ -13,7 +13,7 @@ export const useText = defineStrings('sheets', {
   partners: ['Partners', 'पार्टनर'],
   partnersHint: [
     'Name, type, seller and state. Each row with a user ID or e-mail gets a login. A row of the type "Sales rep" needs a user ID, and takes a territory.',
-    'नाम, प्रकार, विक्रेता और राज्य। यूज़र आईडी या ई-मेल वाली हर पंक्ति को लॉगिन मिलता है। "सेल्स प्रतिनिधि" प्रकार की पंक्ति में यूज़र आईडी और इलाक़ा लिखें।',
+    'नाम, प्रकार, विक्रेता और राज्य। यूज़र आईडी या ई-मेल वाली हर पंक्ति को लॉगिन मिलता है। "सेल्स प्रतिनिधि" प्रकार की पंक्ति में यूज़र आईडी और क्षेत्र लिखें।',
   ],
   stock: ['Opening stock', 'शुरुआती स्टॉक'],
   stockHint: [

@@ -69,12 +69,7 @@ export function AdjustDialog({ orgId, product, onClose }: Props) {
           onPick={setPicked}
         />
       )}
-      <ChoiceField
-        form={form}
-        name="reason"
-        label={common('reason')}
-        options={reasons.map((value) => ({ value, label: f.phrase(ledgerWords[value]) }))}
-      />
+      <ChoiceField form={form} name="reason" label={common('reason')} options={f.options(reasons, ledgerWords)} />
       <PiecesField form={form} name="lines.0.qty" label={t(comesIn ? 'piecesIn' : 'piecesOut')} caseSize={caseSize} />
       {tracksBatches && (
         <TextField

@@ -2,7 +2,7 @@ import { stockLevels, stockRoutes, type StockItem } from '@dms/domain/stock';
 import { mayImport } from '@dms/domain/imports';
 import { useState, type ComponentProps } from 'react';
 import { navigate, useCommonText, useFormat, useMe, useOnline, useParams } from '../../platform';
-import { Button, ItemList, RecordList, type Column } from '../../ui';
+import { Button, ItemList, labelled, RecordList, type Column } from '../../ui';
 import { AdjustDialog } from './AdjustDialog';
 import { LevelShield } from './LevelShield';
 import { useOfflineStock } from './offlineStock';
@@ -34,9 +34,7 @@ export default function StockScreen() {
     name: 'stock',
     scan: true,
     keyOf: (item) => item.productId,
-    filters: [
-      { name: 'level', label: common('status'), options: stockLevels.map((value) => ({ value, label: t(value) })) },
-    ],
+    filters: [{ name: 'level', label: common('status'), options: labelled(stockLevels, t) }],
     columns: [
       { title: common('product'), cell: (item) => item.name },
       figure('onHand', 'fact'),

@@ -29,6 +29,7 @@ export const useCommonText = defineStrings('common', {
   share: ['Share', 'शेयर करें'],
   signOut: ['Sign out', 'साइन आउट'],
   submit: ['Submit', 'जमा करें'],
+  yes: ['Yes', 'हाँ'],
   amount: ['Amount', 'राशि'],
   buyer: ['Buyer', 'ख़रीदार'],
   date: ['Date', 'तारीख़'],

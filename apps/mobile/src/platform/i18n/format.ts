@@ -25,6 +25,9 @@ const formatsIn = (language: Language) => ({
   date: (date: string) => formatDate(date.includes('T') ? businessDate(date) : date, language),
   instant: (instant: Date | string) => formatInstant(instant, language),
   period: (period: string) => formatPeriod(period, language),
+  /** For a chooser or a filter. */
+  options: <Value extends string>(values: readonly Value[], names: Record<Value, Phrase>) =>
+    values.map((value) => ({ value, label: names[value][language] })),
   phrase: (phrase: Phrase) => phrase[language],
 });
 

@@ -1,10 +1,9 @@
 import { useEffect, useId, useState } from 'react';
 import { messageOf, useCommonText } from '../../platform';
 import { Button } from '../Button';
-import { Chip } from '../choices';
+import { Chip, Chips } from '../choices';
 import { Field } from '../inputs/Field';
 import { Input } from '../inputs/Input';
-import { Inline } from '../layout';
 import { Actions } from '../Screen';
 import { useKitText } from '../strings';
 import { Text } from '../Text';
@@ -78,7 +77,7 @@ function QuestionDialog({ question }: { question: OpenQuestion }) {
         </Field>
       )}
       {suggestions && (
-        <Inline wrap style={{ rowGap: 0 }}>
+        <Chips>
           {suggestions.map((suggestion) => (
             <Chip
               key={suggestion}
@@ -87,7 +86,7 @@ function QuestionDialog({ question }: { question: OpenQuestion }) {
               onPress={() => type(suggestion)}
             />
           ))}
-        </Inline>
+        </Chips>
       )}
     </DialogFrame>
   );

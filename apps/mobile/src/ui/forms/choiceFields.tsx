@@ -2,12 +2,12 @@ import { mdiClose } from '@mdi/js';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { ItemOf, ListRoute } from '../../platform';
-import { Checkbox, Chip, type Option } from '../choices';
+import { Checkbox, Chip, Chips, type Option } from '../choices';
 import { RecordPickerDialog, type RecordSource } from '../dialogs/RecordPickerDialog';
 import { Field } from '../inputs/Field';
 import { PickerBox } from '../inputs/PickerBox';
 import { Select } from '../inputs/Select';
-import { Inline, Stack } from '../layout';
+import { Stack } from '../layout';
 import { useKitText } from '../strings';
 import { Text } from '../Text';
 import { useField, type FieldProps } from './useField';
@@ -19,7 +19,6 @@ const toggled = (values: readonly string[], value: string) =>
 
 /** The field counts them all, and the picker shows the rest. */
 const MAX_CHIPS = 6;
-const chips = { rowGap: 0 };
 
 export function SelectField<Values extends FieldValues>({
   form,
@@ -46,7 +45,7 @@ export function ChoiceField<Values extends FieldValues>({ form, name, options, .
   const { value, onChange, error } = useField<string, Values>(form, name);
   return (
     <Field {...labels} error={error}>
-      <Inline wrap role="radiogroup" aria-label={labels.label} style={chips}>
+      <Chips role="radiogroup" aria-label={labels.label}>
         {options.map((option) => (
           <Chip
             key={option.value}
@@ -56,7 +55,7 @@ export function ChoiceField<Values extends FieldValues>({ form, name, options, .
             onPress={() => onChange(option.value)}
           />
         ))}
-      </Inline>
+      </Chips>
     </Field>
   );
 }
@@ -66,7 +65,7 @@ export function MultiSelectField<Values extends FieldValues>({ form, name, optio
   const chosen = value ?? [];
   return (
     <Field {...labels} error={error}>
-      <Inline wrap role="group" aria-label={labels.label} style={chips}>
+      <Chips role="group" aria-label={labels.label}>
         {options.map((option) => (
           <Chip
             key={option.value}
@@ -75,12 +74,12 @@ export function MultiSelectField<Values extends FieldValues>({ form, name, optio
             onPress={() => onChange(toggled(chosen, option.value))}
           />
         ))}
-      </Inline>
+      </Chips>
     </Field>
   );
 }
 
-export function SwitchField<Values extends FieldValues>({ form, name, label, hint }: FieldProps<Values>) {
+export function CheckboxField<Values extends FieldValues>({ form, name, label, hint }: FieldProps<Values>) {
   const { value, onChange, error } = useField<boolean, Values>(form, name);
   return (
     <Stack gap="none">
@@ -139,14 +138,14 @@ export function RecordField<Values extends FieldValues, R extends ListRoute>(pro
         onClear={labels.optional ? () => onChange(multiple ? [] : null) : undefined}
       />
       {multiple && (
-        <Inline wrap style={chips}>
+        <Chips>
           {ids.slice(-MAX_CHIPS).map((id) => {
             const label = nameOf(id);
             return label ? (
               <Chip key={id} selected icon={mdiClose} label={label} onPress={() => onChange(toggled(ids, id))} />
             ) : null;
           })}
-        </Inline>
+        </Chips>
       )}
       {open && (
         <RecordPickerDialog

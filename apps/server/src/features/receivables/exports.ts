@@ -87,7 +87,7 @@ export const receivableExports = [
   ]),
   listExport('collections', accountRoutes.collections, listCollections, [
     ...partyColumns,
-    { header: phrase('Territory', 'इलाक़ा'), kind: 'text', value: (row) => row.territory },
+    { header: phrase('Territory', 'क्षेत्र'), kind: 'text', value: (row) => row.territory },
     { header: phrase('Phone', 'फ़ोन'), kind: 'text', value: (row) => row.phone },
     { header: phrase('Outstanding', 'कुल बकाया'), kind: 'money', value: (row) => row.outstanding },
     ...ageBands.map(({ key, name }): ExportColumn<{ ageing: Ageing }> => ({

@@ -10,7 +10,7 @@ import { partnerTypes, sellerTypeOf, type PartnerType } from '@dms/domain/core';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { call, navigate, useCommonText, useMe } from '../../../platform';
-import { ChoiceField, FormDialog, RecordField, SwitchField, useSchemaForm } from '../../../ui';
+import { CheckboxField, ChoiceField, FormDialog, labelled, RecordField, useSchemaForm } from '../../../ui';
 import { CreditFields, DetailFields, detailsOf, partnerOption } from './fields';
 import { useText } from './strings';
 
@@ -60,7 +60,7 @@ export function NewPartnerDialog({ type: initialType, proposal, onClose }: Props
     });
   }, [subscribe, setValue, initialType, companyId]);
 
-  const types = partnerTypes.map((value) => ({ value, label: common(value) }));
+  const types = labelled(partnerTypes, common);
   return (
     <FormDialog form={form} title={t('addPartner')} label={common(proposal ? 'approve' : 'add')} onClose={onClose}>
       {!proposal && <ChoiceField form={form} name="type" label={t('type')} options={types} />}
@@ -77,7 +77,7 @@ export function NewPartnerDialog({ type: initialType, proposal, onClose }: Props
       )}
       <DetailFields form={form} withTerritory />
       <CreditFields form={form} />
-      <SwitchField form={form} name="kycVerified" label={t('verified')} hint={t('verifiedHint')} />
+      <CheckboxField form={form} name="kycVerified" label={t('verified')} hint={t('verifiedHint')} />
     </FormDialog>
   );
 }

@@ -3,7 +3,7 @@ import { limits, partnerTypes } from '@dms/domain/core';
 import { mdiPlus, mdiStoreOutline } from '@mdi/js';
 import { useState } from 'react';
 import { navigate, useCanOpen, useCommonText, useFormat, useMe, useRead } from '../../../platform';
-import { RecordList, useFilters, useIsWide, type Filter } from '../../../ui';
+import { labelled, RecordList, useFilters, useIsWide, type Filter } from '../../../ui';
 import { KycShield, useKycStatusOptions } from '../../kyc';
 import { NewPartnerDialog } from './NewPartnerDialog';
 import { PartnerView } from './PartnerScreen';
@@ -24,7 +24,7 @@ function usePartnerFilters(isAdmin: boolean): Filter[] {
   if (!isAdmin) return filters;
   return [
     { name: 'parentOrgId', label: t('oneSeller'), kind: 'link' },
-    { name: 'type', label: t('type'), options: partnerTypes.map((value) => ({ value, label: common(value) })) },
+    { name: 'type', label: t('type'), options: labelled(partnerTypes, common) },
     ...filters,
   ];
 }

@@ -5,10 +5,10 @@ import { useCommonText, useRead } from '../../../platform';
 import {
   AddressFields,
   Chip,
+  Chips,
   Columns,
   CountField,
   Fact,
-  Inline,
   MoneyField,
   Stack,
   StateField,
@@ -52,7 +52,7 @@ export function TerritoryField<Values extends FieldValues>({ form }: { form: For
         optional
         autoCapitalize="words"
       />
-      <Inline wrap style={{ rowGap: 0 }}>
+      <Chips>
         {known?.map((territory) => (
           <Chip
             key={territory.name}
@@ -61,7 +61,7 @@ export function TerritoryField<Values extends FieldValues>({ form }: { form: For
             onPress={() => choose(territory.name)}
           />
         ))}
-      </Inline>
+      </Chips>
     </Stack>
   );
 }

@@ -40,10 +40,10 @@ export const useText = defineStrings('partners', {
   newOrder: ['New order', 'नया ऑर्डर'],
   reviewKyc: ['Review KYC', 'KYC जाँचें'],
   orders: ['Orders', 'ऑर्डर'],
-  account: ['Statement', 'खाता विवरण'],
+  account: ['Statement', 'खाता'],
   formerAccount: ['Old account at {{name}}', '{{name}} का पुराना खाता'],
   stock: ['Stock', 'स्टॉक'],
-  ownPrices: ['Own prices', 'ख़ास क़ीमतें'],
+  ownPrices: ['Own prices', 'अपने दाम'],
   buyers: ['Its buyers', 'इसके ख़रीदार'],
   audit: ['Audit log', 'ऑडिट लॉग'],
   billing: ['Invoice prefix, bank and UPI', 'बिल प्रीफ़िक्स, बैंक और UPI'],
@@ -53,7 +53,7 @@ export const useText = defineStrings('partners', {
   newSeller: ['New seller', 'नया विक्रेता'],
   moveHint: [
     'What it owes stays with {{name}}. Its own prices end, and it starts a new account on these terms.',
-    'इसका बकाया {{name}} के पास ही रहेगा। ख़ास क़ीमतें हट जाएँगी और इन शर्तों पर नया खाता खुलेगा।',
+    'इसका बकाया {{name}} के पास ही रहेगा। अपने दाम हट जाएँगी और इन शर्तों पर नया खाता खुलेगा।',
   ],
   moved: ['Now buys from {{name}}', 'अब {{name}} से ख़रीदेगा'],
 });

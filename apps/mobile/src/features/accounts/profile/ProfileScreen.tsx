@@ -14,7 +14,7 @@ import {
   useMe,
   useRead,
 } from '../../../platform';
-import { Board, Button, Chip, confirm, Dialog, Fact, Inline, Row, Screen, Section, Text } from '../../../ui';
+import { Board, Button, Chip, Chips, confirm, Dialog, Fact, Row, Screen, Section, Text } from '../../../ui';
 import { ChangePasswordForm } from '../entry/ChangePasswordForm';
 import { useRoleName } from '../users/parts';
 import { useText as useUserText } from '../users/strings';
@@ -28,7 +28,7 @@ function LanguageChoice() {
   const current = useLanguage();
   return (
     <Section title={t('language')}>
-      <Inline wrap role="radiogroup" aria-label={t('language')}>
+      <Chips role="radiogroup" aria-label={t('language')}>
         {languages.map((language) => (
           <Chip
             key={language}
@@ -38,7 +38,7 @@ function LanguageChoice() {
             onPress={() => setLanguage(language)}
           />
         ))}
-      </Inline>
+      </Chips>
     </Section>
   );
 }

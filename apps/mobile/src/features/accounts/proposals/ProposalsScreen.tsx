@@ -10,7 +10,7 @@ export default function ProposalsScreen() {
   const common = useCommonText();
   const f = useFormat();
   const canOpen = useCanOpen();
-  const statuses = proposalStatuses.map((value) => ({ value, label: f.phrase(proposalStatusNames[value]) }));
+  const statuses = f.options(proposalStatuses, proposalStatusNames);
   const propose = () => navigate('ProposeShop');
   return (
     <RecordList

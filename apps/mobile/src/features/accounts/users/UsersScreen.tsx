@@ -3,7 +3,7 @@ import { roles } from '@dms/domain/core';
 import { mdiPlus } from '@mdi/js';
 import { useState } from 'react';
 import { navigate, useCommonText, useFormat, useMe } from '../../../platform';
-import { RecordList, useIsWide } from '../../../ui';
+import { labelled, RecordList, useIsWide } from '../../../ui';
 import { IssueLoginDialog } from './IssueLoginDialog';
 import { loginOf, useRoleName, UserShield } from './parts';
 import { useText } from './strings';
@@ -17,7 +17,7 @@ export default function UsersScreen() {
   const wide = useIsWide();
   const { staff } = useMe();
   const [issuing, setIssuing] = useState(false);
-  const statuses = userStatuses.map((value) => ({ value, label: f.phrase(userStatusNames[value]) }));
+  const statuses = f.options(userStatuses, userStatusNames);
   return (
     <>
       <RecordList
@@ -27,7 +27,7 @@ export default function UsersScreen() {
         search={t('searchHint')}
         filters={[
           { name: 'orgId', label: t('oneOrg'), kind: 'link' },
-          { name: 'role', label: t('role'), options: roles.map((value) => ({ value, label: common(value) })) },
+          { name: 'role', label: t('role'), options: labelled(roles, common) },
           { name: 'status', label: common('status'), options: statuses },
         ]}
         columns={[

@@ -2,7 +2,7 @@ import { userStatusNames, type User, type UserStatus } from '@dms/domain/account
 import type { Role } from '@dms/domain/core';
 import type { FieldValues, Path } from 'react-hook-form';
 import { useCommonText, useFormat } from '../../../platform';
-import { Shield, SwitchField, TextField, type Form, type Tone } from '../../../ui';
+import { Shield, CheckboxField, TextField, type Form, type Tone } from '../../../ui';
 import { TerritoryField } from '../partners/fields';
 import { useText } from './strings';
 
@@ -40,7 +40,7 @@ export function PersonFields<Values extends FieldValues>({ form, role }: { form:
       {role === 'salesRep' ? (
         <TerritoryField form={form} />
       ) : (
-        <SwitchField {...field('staff')} label={t('staff')} hint={t('staffHint')} />
+        <CheckboxField {...field('staff')} label={t('staff')} hint={t('staffHint')} />
       )}
     </>
   );

@@ -3,7 +3,7 @@ import { defineStrings } from '../../../platform';
 export const useText = defineStrings('users', {
   logins: ['Logins', 'लॉगिन'],
   noLogins: ['No one can sign in here yet', 'यहाँ अभी कोई साइन इन नहीं कर सकता'],
-  allLogins: ['See all', 'सभी देखें'],
+  allLogins: ['See all', 'सब देखें'],
   issue: ['Issue login', 'लॉगिन जारी करें'],
   searchHint: ['Name, user ID or partner', 'नाम, यूज़र आईडी या पार्टनर'],
   oneOrg: ['One organisation', 'एक संस्था'],

@@ -2,7 +2,7 @@ import { businessDate, partnerTypes, type PartnerType } from '@dms/domain/core';
 import { lastDays, reportRoutes, salesViews, type SalesRow, type SalesView } from '@dms/domain/reports';
 import { useState } from 'react';
 import { navigate, useCommonText, useFormat, useMe } from '../../../platform';
-import { RecordList, useFilters, useIsWide, type Column, type Filter } from '../../../ui';
+import { labelled, RecordList, useFilters, useIsWide, type Column, type Filter } from '../../../ui';
 import { useText } from '../strings';
 import { SalesSummary } from './SalesSummary';
 
@@ -18,7 +18,7 @@ export default function ReportsScreen() {
 
   const views = salesViews.filter((view) => isAdmin || view !== 'territory');
   const always: Filter[] = [
-    { name: 'by', label: t('view'), kind: 'tabs', options: views.map((value) => ({ value, label: t(value) })) },
+    { name: 'by', label: t('view'), kind: 'tabs', options: labelled(views, t) },
     { name: 'from', label: common('from'), kind: 'date' },
     { name: 'to', label: common('to'), kind: 'date' },
   ];
