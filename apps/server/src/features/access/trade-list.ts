@@ -57,28 +57,32 @@ async function sidesOf(reader: Reader, callerAs?: keyof Trade, withOrgId?: strin
 }
 
 /** Those of the caller's trading partners whose name holds a word, unless they are many. */
-async function namedBy(reader: Reader, word: string): Promise<string[] | undefined> {
+async function namedBy(reader: Reader, word: string): Promise<Word['named']> {
   const { db, caller } = reader;
   let orgs = db
     .selectFrom('orgs')
-    .select('id')
+    .select(['id', 'type'])
     .where(matches(word, ['name']));
   if (caller.role !== 'admin') {
     const accounts = accountsOf(reader);
     orgs = orgs.where('id', 'in', accounts.select('buyerOrgId as id').union(accounts.select('sellerOrgId as id')));
   }
   const named = await orgs.limit(MOST_NAMED + 1).execute();
-  return named.length > MOST_NAMED ? undefined : named.map(({ id }) => id);
+  if (named.length > MOST_NAMED) return undefined;
+  const idsOf = (part: keyof Trade) =>
+    named.filter(({ type }) => type !== (part === 'buyerOrgId' ? 'company' : 'retailer')).map(({ id }) => id);
+  return parts.map((part) => ({ part, ids: idsOf(part) })).filter(({ ids }) => ids.length > 0);
 }
 
 interface Word {
   word: string;
-  named: string[] | undefined;
+  /** The few organisations that it names, under each part that they can have. */
+  named: { part: keyof Trade; ids: string[] }[] | undefined;
 }
 
 function hasWord({ word, named }: Word, numbers: readonly Operand[]): Condition {
   const inNames = named
-    ? parts.flatMap((part) => (named.length > 0 ? anyOf(unindexed(part), named) : []))
+    ? named.map(({ part, ids }) => anyOf(unindexed(part), ids))
     : parts.map((part) => matches(word, [eb.selectFrom('orgs').select('name').whereRef('orgs.id', '=', part)]));
   return eb.or([...inNames, matches(word, numbers)]);
 }
@@ -95,7 +99,7 @@ function searchesOfNetwork({ caller }: Reader, words: Word[], numbers: readonly 
   const { word, named } = rare;
   const whose = words.some(({ word }) => /\d/.test(word)) ? [] : [eb('sellerOrgId', '=', caller.orgId)];
   const starts = [
-    ...(named.length > 0 ? parts.map((part) => anyOf(part, named)) : []),
+    ...named.map(({ part, ids }) => anyOf(part, ids)),
     ...(numbers.length > 0 ? [eb.and([...whose, matches(word, numbers)])] : []),
   ];
   const others = words.filter((other) => other !== rare);

@@ -18,7 +18,7 @@ export function backgroundThreads(script: URL, workerData: unknown) {
     maxThreads: 2,
     idleTimeout: IDLE_MS,
     // With a bound, V8 collects sooner: a large import peaks at two thirds of the memory.
-    resourceLimits: { maxOldGenerationSizeMb: 1024 },
+    resourceLimits: { maxOldGenerationSizeMb: 1024, maxYoungGenerationSizeMb: 16 },
     atomics: 'disabled',
   });
   const run: Services['inBackground'] = async ({ name }, input) => resultOf(await pool.run({ name, input })) as never;

@@ -27,7 +27,7 @@ export const accountTables = {
     {
       indexes: [
         // The last columns are those that a search or a filter reads, so that it need not visit the table.
-        { on: ['name', 'id', 'phone', 'gstin'] },
+        { on: ['name', 'id', 'type', 'phone', 'gstin'] },
         { on: ['parentOrgId', 'name', 'id', 'territory'] },
         { on: ['territory', 'name', 'id'] },
         { on: ['type', 'territory', 'name', 'id'] },

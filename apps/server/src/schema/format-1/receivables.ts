@@ -90,7 +90,7 @@ export const receivableTables = {
       amount: int,
       date,
     },
-    { indexes: [{ on: ['buyerOrgId', 'sellerOrgId', 'date', 'id'] }] },
+    { key: ['buyerOrgId', 'sellerOrgId', 'date', 'id'] },
   ),
   documentCounters: table(
     { orgId: text, series: oneOf<Series>(), financialYear: int, last: int },
