@@ -1,8 +1,9 @@
 import { createRequire } from 'node:module';
 import { test as base, expect, type Page } from '@playwright/test';
+import { Client } from '../apps/server/src/client';
 import { stopsOf } from './tour/addresses';
 import { demoCompany, emptyCompany, logins, type Company, type Login } from './tour/companies';
-import { walk, type Look } from './tour/walk';
+import { startAt, walk, type Look } from './tour/walk';
 
 const DEMO_FILLS_WITHIN_MS = 300_000;
 
@@ -56,4 +57,24 @@ test('the demo has a record for each screen that shows one', async ({ demo }) =>
   const opened = new Set(stops.filter(({ address }) => address).map(({ name }) => name));
   expect(opened).toEqual(new Set(stops.map(({ name }) => name)));
   expect(opened).toContain('Order');
+});
+
+test('Sign in, with large text and in the dark', async ({ browser, empty }) => {
+  for (const look of ['phone-large', 'desk-dark'] as const) {
+    const page = await startAt(browser, new Client(empty.users.admin.url), look, '/');
+    expect([...(await page.evaluate<string[]>('tour.layoutFaults()')), ...(await axeFaults(page))]).toEqual([]);
+    await page.context().close();
+  }
+});
+
+test('the tour notices faults that are planted in a screen', async ({ browser, empty }) => {
+  const page = await startAt(browser, empty.users.retailer, 'phone', '/profile');
+  await page.addStyleTag({
+    content:
+      'h1 { min-width: 900px } h2 { color: #ddd !important } [role=radio] { height: 20px; min-height: 0 !important }',
+  });
+  const faults = [...(await page.evaluate<string[]>('tour.layoutFaults()')), ...(await axeFaults(page))].join('\n');
+  await page.context().close();
+  for (const kind of ['overflows: Profile', 'too small to tap: English', 'color-contrast'])
+    expect(faults).toContain(kind);
 });

@@ -14,8 +14,9 @@ export const looks = {
 } satisfies Record<string, WindowOptions>;
 export type Look = keyof typeof looks;
 
+/** A client without a token starts signed out. */
 export async function startAt(browser: Browser, user: Client, look: Look, address: string) {
-  const page = await newWindow(browser, user.url, user, looks[look]);
+  const page = await newWindow(browser, user.url, user.token ? user : null, looks[look]);
   await page.addInitScript({ path: fileURLToPath(new URL('in-page.js', import.meta.url)) });
   await page.goto(address);
   await page.evaluate('tour.settle()');

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useColors, type Colors } from './theme';
@@ -10,7 +11,7 @@ interface Props {
   color?: string;
 }
 
-export function Icon({ path, size = 22, tone = 'ink', color }: Props) {
+export const Icon = memo(function Icon({ path, size = 22, tone = 'ink', color }: Props) {
   const colors = useColors();
   return (
     <View aria-hidden>
@@ -19,4 +20,4 @@ export function Icon({ path, size = 22, tone = 'ink', color }: Props) {
       </Svg>
     </View>
   );
-}
+});

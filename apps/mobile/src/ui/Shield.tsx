@@ -1,5 +1,5 @@
 import { mdiAlertOctagonOutline, mdiArrowRightBold, mdiCheckBold, mdiClockOutline, mdiMinus } from '@mdi/js';
-import { useContext } from 'react';
+import { memo, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { OnBoardContext, Text } from './Text';
@@ -14,7 +14,15 @@ export const toneIcons: Record<Tone, string> = {
 };
 
 /** A status, as an icon and a word. */
-export function Shield({ label, tone, icon = toneIcons[tone] }: { label: string; tone: Tone; icon?: string }) {
+export const Shield = memo(function Shield({
+  label,
+  tone,
+  icon = toneIcons[tone],
+}: {
+  label: string;
+  tone: Tone;
+  icon?: string;
+}) {
   const colors = useColors();
   const onBoard = useContext(OnBoardContext);
   return (
@@ -32,7 +40,7 @@ export function Shield({ label, tone, icon = toneIcons[tone] }: { label: string;
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   holder: { flexDirection: 'row', flexShrink: 1 },

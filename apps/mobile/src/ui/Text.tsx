@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, memo, useContext } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { useFormat, useLanguage } from '../platform';
 import { browserTextScale, signFontStack, useColors, type Colors } from './theme';
@@ -55,7 +55,7 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone,
   align,
@@ -76,7 +76,7 @@ export function Text({
       style={[styleOf(face, scale, colors[shown], align), style]}
     />
   );
-}
+});
 
 /** Paise as rupees. `short` gives lakhs and crores. */
 export function Amount({ paise, short, ...rest }: TextProps & { paise: number; short?: boolean }) {

@@ -1,4 +1,4 @@
-import { startTransition, useImperativeHandle, useState, type Ref } from 'react';
+import { memo, startTransition, useImperativeHandle, useState, type Ref } from 'react';
 import { SearchField } from '../inputs/SearchField';
 
 export interface ListSearchHandle {
@@ -12,7 +12,7 @@ interface Props {
 }
 
 /** Keeps its own text, so that a key shows before the list is drawn again. */
-export function ListSearch({ placeholder, onChange, ref }: Props) {
+export const ListSearch = memo(function ListSearch({ placeholder, onChange, ref }: Props) {
   const [text, setText] = useState('');
   function type(typed: string) {
     setText(typed);
@@ -20,4 +20,4 @@ export function ListSearch({ placeholder, onChange, ref }: Props) {
   }
   useImperativeHandle(ref, () => ({ type }));
   return <SearchField value={text} onChange={type} placeholder={placeholder} />;
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Tabs } from '../choices';
 import { Inline } from '../layout';
@@ -68,7 +68,7 @@ export function ListToolbar({ search, tools, actions, withChips, ...choices }: P
 }
 
 /** A phone's filters, which scroll away with the list to leave it room. */
-export function ChipBar(choices: Choices) {
+export const ChipBar = memo(function ChipBar(choices: Choices) {
   const chips = chipsOf(choices);
   if (chips.length === 0) return null;
   return (
@@ -83,7 +83,7 @@ export function ChipBar(choices: Choices) {
       </ScrollView>
     </Bar>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: StyleSheet.hairlineWidth },

@@ -1,5 +1,5 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useContext } from 'react';
+import { useContext, useMemo } from 'react';
 import { useStored } from '../../platform';
 import type { Option } from '../choices';
 
@@ -20,11 +20,14 @@ export interface Filter {
 
 export type FilterValues = Record<string, string | undefined>;
 
-/** A list's filters: those of the link that opened it, or else those that this user last chose. */
-export function useFilters(listName: string, filters: readonly Filter[]) {
-  const navigation = useContext(NavigationContext);
-  const params = (useContext(NavigationRouteContext)?.params ?? {}) as FilterValues;
-  const [remembered, remember] = useStored<FilterValues>(`filters/${listName}`, {});
+interface Sources {
+  params: FilterValues;
+  remembered: FilterValues;
+  remember(values: FilterValues): void;
+  setParams(values: FilterValues): void;
+}
+
+function choicesOf(filters: readonly Filter[], { params, remembered, remember, setParams }: Sources) {
   const linked = filters.some(({ name }) => params[name] !== undefined);
   const chosen = linked ? params : remembered;
 
@@ -43,7 +46,7 @@ export function useFilters(listName: string, filters: readonly Filter[]) {
     remember(
       Object.fromEntries(filters.filter(({ kind }) => kind !== 'link').map(({ name }) => [name, next[name] ?? ''])),
     );
-    if (linked) navigation?.setParams(next);
+    if (linked) setParams(next);
   }
 
   const removable = filters.filter(({ kind }) => kind !== 'tabs');
@@ -53,4 +56,21 @@ export function useFilters(listName: string, filters: readonly Filter[]) {
     narrowed: removable.some(({ name, initial }) => values[name] && values[name] !== initial),
     clear: () => change(Object.fromEntries(removable.map(({ name }) => [name, undefined]))),
   };
+}
+
+/** A list's filters: those of the link that opened it, or else those that this user last chose. */
+export function useFilters(listName: string, filters: readonly Filter[]) {
+  const navigation = useContext(NavigationContext);
+  const params = useContext(NavigationRouteContext)?.params as FilterValues | undefined;
+  const [remembered, remember] = useStored<FilterValues>(`filters/${listName}`, {});
+  return useMemo(
+    () =>
+      choicesOf(filters, {
+        params: params ?? {},
+        remembered,
+        remember,
+        setParams: (next) => navigation?.setParams(next),
+      }),
+    [filters, params, remembered, remember, navigation],
+  );
 }
