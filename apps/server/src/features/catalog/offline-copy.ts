@@ -106,7 +106,8 @@ export async function getCounter(reader: Reader, input: Input<typeof copyRoutes.
 
 export async function listCounters({ db, caller }: Reader, input: Input<typeof copyRoutes.counters>) {
   const shops = buyersWithAccounts(db)
-    .where('buyer.id', 'in', retailersOf(caller))
+    .where('buyer.type', '=', 'retailer')
+    .where('buyer.territory', '=', caller.territory)
     .where(matches(input.q, ['buyer.name']));
   const page = await pageBy(shops, input, ['buyer.name', 'buyer.id'], 'asc');
   return { ...page, items: await asCounters(db, page.items) };

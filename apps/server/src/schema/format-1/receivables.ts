@@ -74,7 +74,7 @@ export const receivableTables = {
     },
     {
       key: ['buyerOrgId', 'sellerOrgId'],
-      indexes: [{ on: ['sellerOrgId'] }],
+      indexes: [{ on: ['sellerOrgId', 'buyerOrgId'] }],
       checks: ['outstanding >= 0', '"onAccount" >= 0', '"openOrders" >= 0'],
     },
   ),
