@@ -60,7 +60,6 @@ const claimLine = z.object({
   discount: z.int().nullable(),
   freeQty: z.int().nullable(),
 });
-export type ClaimLine = z.infer<typeof claimLine>;
 
 export const claimRoutes = {
   list: route({

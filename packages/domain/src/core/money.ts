@@ -10,8 +10,6 @@ export function shareFloor(a: number, b: number, divisor: number): number {
 /** `round(a × b / divisor)`, half up. */
 export const share = (a: number, b: number, divisor: number): number => Math.ceil(shareFloor(a, 2 * b, divisor) / 2);
 
-export const times = (a: number, b: number): number => safe(a * b);
-
 export const percentOf = (paise: number, rateBps: number): number => share(paise, rateBps, WHOLE_BPS);
 
 export function sumBy<T>(items: Iterable<T>, valueOf: (item: T) => number): number {

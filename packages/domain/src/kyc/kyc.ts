@@ -31,7 +31,6 @@ export const kycStatusNames: Record<KycStatus, Phrase> = {
 };
 
 export const kycDocumentTypes = ['gstCertificate', 'panCard', 'shopLicence', 'addressProof', 'other'] as const;
-export type KycDocumentType = (typeof kycDocumentTypes)[number];
 
 const kycDocument = upload.extend({
   type: z.enum(kycDocumentTypes),

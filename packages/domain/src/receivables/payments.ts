@@ -50,7 +50,6 @@ const paymentDetail = namedPayment.extend({
   bills: z.array(z.object({ id: z.string(), number: z.string(), date: z.string(), settled: z.int() })),
   refunded: z.int(),
 });
-export type PaymentDetail = z.infer<typeof paymentDetail>;
 
 export const paymentRoutes = {
   list: route({

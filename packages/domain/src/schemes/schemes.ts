@@ -70,7 +70,6 @@ export const schemeInput = schemeFields
   .superRefine(slabsMakeSense);
 
 export const schemeStatuses = ['upcoming', 'running', 'ended'] as const;
-export type SchemeStatus = (typeof schemeStatuses)[number];
 
 const slab = z.object({ minQty: z.int(), value: z.int(), freeQty: z.int() });
 

@@ -8,7 +8,6 @@ export const ledgerTypes = ['GRN', 'Dispatch', 'Adjust', 'Return'] as const;
 export type LedgerType = (typeof ledgerTypes)[number];
 
 export const adjustmentReasons = ['opening', 'production', 'count', 'damage', 'expiry', 'counterSale'] as const;
-export type AdjustmentReason = (typeof adjustmentReasons)[number];
 
 export const ledgerReasons = [...adjustmentReasons, 'recall', 'writeOff'] as const;
 export type LedgerReason = (typeof ledgerReasons)[number];
