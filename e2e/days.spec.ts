@@ -2,6 +2,7 @@ import { priceRoutes } from '@dms/domain/catalog';
 import { beatRoutes, weekdays } from '@dms/domain/field';
 import { orderRoutes } from '@dms/domain/orders';
 import { button, expect, expectAccessible, input, row, rupees, test, text } from './support';
+import { deliverLastWeeksOrder, testWithClock } from './support/clock';
 
 test('warehouse day', async ({ world, open }) => {
   const { distributor, retailer } = world;
@@ -64,7 +65,7 @@ test('warehouse day', async ({ world, open }) => {
   });
 });
 
-test("rep's day", async ({ world, open }) => {
+testWithClock("rep's day", async ({ world, open }) => {
   const { admin, retailer, rep, productIds } = world;
   const addShop = (name: string, more = {}) => world.addPartner('retailer', { name, territory: 'Pune', ...more });
   const [laxmi, om, sai] = [
@@ -75,7 +76,7 @@ test("rep's day", async ({ world, open }) => {
   // Every weekday, so that the test passes on any date.
   for (const { orgId } of [retailer, laxmi, om])
     await admin.call(beatRoutes.set, { id: orgId, weekdays: [...weekdays] });
-  await world.delivered({ soap: 6 });
+  await deliverLastWeeksOrder(world, { soap: 6 });
 
   const office = await open(admin, '/beats', { on: 'desk' });
   await row(office, 'Sai Mart').click();

@@ -1,6 +1,7 @@
 import { schemeRoutes } from '@dms/domain/schemes';
 import type { Page } from '@playwright/test';
 import { button, choose, expect, expectAccessible, input, row, rupees, test, text } from './support';
+import { deliverLastWeeksOrder, testWithClock } from './support/clock';
 
 const search = (page: Page) => page.getByRole('searchbox').filter({ visible: true });
 const chip = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
@@ -161,23 +162,23 @@ test('offline, a shop filters and searches the catalog, prices its cart and open
   await expect(row(shop, 'Tea')).toContainText('₹700.00');
 });
 
-test('a shop repeats its last order in two taps from the dashboard, or takes the suggested one', async ({
-  world,
-  open,
-}) => {
-  await world.delivered({ soap: 6, tea: 2 });
-  const shop = await open(world.retailer, '/suggested');
-  await expect(row(shop, 'Soap')).toContainText(/Bought\s6\s(today|yesterday)/);
-  await input(shop, 'Quantity of Tea').fill('');
-  await button(shop, 'Add to cart (1)').click();
-  await expect(text(shop, /^₹600.00$/)).toBeVisible();
+testWithClock(
+  'a shop repeats its last order in two taps from the dashboard, or takes the suggested one',
+  async ({ world, open }) => {
+    await deliverLastWeeksOrder(world, { soap: 6, tea: 2 });
+    const shop = await open(world.retailer, '/suggested');
+    await expect(row(shop, 'Soap')).toContainText(/Bought\s6\s[78]\sdays\sago/);
+    await input(shop, 'Quantity of Tea').fill('');
+    await button(shop, 'Add to cart (1)').click();
+    await expect(text(shop, /^₹600.00$/)).toBeVisible();
 
-  await shop.goto('/');
-  await button(shop, 'Order again').click();
-  await button(shop, 'Place order').click();
-  await expect(text(shop, 'Order ORD-1002 placed')).toBeVisible();
-  expect(await world.retailer.account()).toMatchObject({ exposure: rupees(1_600) });
-});
+    await shop.goto('/');
+    await button(shop, 'Order again').click();
+    await button(shop, 'Place order').click();
+    await expect(text(shop, 'Order ORD-1002 placed')).toBeVisible();
+    expect(await world.retailer.account()).toMatchObject({ exposure: rupees(1_600) });
+  },
+);
 
 test('an order is lowered to the stock in one step, leaving room for its free pieces', async ({ world, open }) => {
   await world.addProduct('oil', { stock: 22 });

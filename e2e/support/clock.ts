@@ -1,6 +1,7 @@
 import { renameSync, writeFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { DAY_MS } from '@dms/domain/core';
+import type { Network } from '../../apps/server/test/support/network';
 import { test } from '.';
 
 const preload = fileURLToPath(new URL('shifted-clock.cjs', import.meta.url));
@@ -19,3 +20,12 @@ export const testWithClock = test.extend({
     await provide({ ...settings, NODE_OPTIONS: `--require ${JSON.stringify(preload)}`, CLOCK_SHIFT_FILE: shiftFile() });
   },
 });
+
+/** Delivers, today, an order that the retailer placed a week ago. */
+export async function deliverLastWeeksOrder({ retailer, distributor }: Network, goods: Record<string, number>) {
+  shiftClock(-7);
+  const order = await retailer.place(goods);
+  shiftClock(0);
+  await distributor.approve(order);
+  await retailer.receive(await distributor.dispatch(order, goods), goods);
+}

@@ -43,7 +43,7 @@ export function suggestFromPurchases(purchases: readonly Purchase[], today: stri
     const onTheWay = facts.onTheWayOf(productId);
     const seen = { usualQty, onTheWay, daysAgo: daysBetween(last, today) };
     const qty = Math.min(usualQty - onTheWay, limits.piecesPerLine);
-    if (qty <= 0) continue;
+    if (qty <= 0 || last === today) continue;
 
     if (dates.length === 1) {
       if (orderDays.length < DAYS_TO_SHOW_HABITS && last === orderDays.at(-1))

@@ -23,6 +23,11 @@ describe('from purchases', () => {
     expect([...advise([...weekly, ...others]).keys()]).toEqual(['soap']);
   });
 
+  it('leaves out what was bought today', () => {
+    expect(advise(bought('oil', 5, '04-05')).size).toBe(0);
+    expect(advise(bought('milk', 5, '04-03', '04-04', '04-05')).size).toBe(0);
+  });
+
   it('takes off what is on its way', () => {
     expect(advise(weekly, 12).get('soap')?.qty).toBe(12);
     expect(advise(weekly, 24).size).toBe(0);

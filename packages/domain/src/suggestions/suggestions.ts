@@ -48,8 +48,7 @@ export function reasonInWords({ reason, caseSize }: Pick<SuggestedLine, 'reason'
     );
   }
   const { usualQty, daysAgo } = reason;
-  const ago =
-    [phrase('today', 'आज'), phrase('yesterday', 'कल')][daysAgo] ?? phrase(`${daysAgo} days ago`, `${daysAgo} दिन पहले`);
+  const ago = daysAgo === 1 ? phrase('yesterday', 'कल') : phrase(`${daysAgo} days ago`, `${daysAgo} दिन पहले`);
   if (reason.kind === 'lastOrder')
     return phrase(`Bought ${en(usualQty)} ${ago.en}${coming.en}`, `${ago.hi} ${hi(usualQty)} ख़रीदे थे${coming.hi}`);
   const every =
