@@ -1,6 +1,6 @@
 import { createContext, memo, useContext } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
-import { useFormat, useLanguage } from '../platform';
+import { useLanguage } from '../platform';
 import { browserTextScale, signFontStack, useColors, type Colors } from './theme';
 
 const variants = {
@@ -77,16 +77,6 @@ export const Text = memo(function Text({
     />
   );
 });
-
-/** Paise as rupees. `short` gives lakhs and crores. */
-export function Amount({ paise, short, ...rest }: TextProps & { paise: number; short?: boolean }) {
-  const format = useFormat();
-  return (
-    <Text align="right" {...rest}>
-      {short ? format.shortRupees(paise) : format.rupees(paise)}
-    </Text>
-  );
-}
 
 /** Lets a slot take plain words as well as elements. */
 export function Words({ children, ...rest }: TextProps) {

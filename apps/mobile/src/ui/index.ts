@@ -46,7 +46,7 @@ export { Row } from './Row';
 export { Actions, Footer, Screen, useTitle } from './Screen';
 export { Fact, Section } from './Section';
 export { Shield } from './Shield';
-export { Amount, OnBoardContext, Text } from './Text';
+export { OnBoardContext, Text } from './Text';
 export {
   HEADER_HEIGHT,
   pressOnBoard,
