@@ -1,7 +1,16 @@
 import { resolve } from 'node:path';
 import { sessionRoutes } from '@dms/domain/accounts';
 import { afterEach } from '@jest/globals';
-import { act, cleanup, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  cleanup,
+  cleanupAsync,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { startRealServer, type RealServer } from '../../../../e2e/support/server';
 import type { Actor } from '../../../server/test/support/actor';
 import { Network } from '../../../server/test/support/network';
@@ -40,7 +49,8 @@ export async function launch(actor: Actor | null, ...destination: Destination | 
 
 /** Closes the app and opens it without a signal. Only what it wrote to the phone is left. */
 export async function restartOffline(...destination: Destination) {
-  cleanup();
+  // While the app is still mounted, it would write the emptied cache to the phone.
+  await cleanupAsync();
   queryClient.clear();
   await server?.stop();
   render(<App />);
