@@ -13,7 +13,7 @@ export interface WindowOptions {
   largeText?: boolean;
 }
 
-async function storedSession(user: Client) {
+export async function storedSession(user: Client) {
   const me = await user.call(sessionRoutes.me, {});
   return { token: user.token, 'device/user': JSON.stringify(me), 'device/draftsOwner': me.id };
 }

@@ -15,7 +15,7 @@ import { inLanguage, useLanguage, useMe, useSession } from '../platform';
 import { InViewContext } from '../platform/navigation/inView';
 import { navigationRef, OpenScreensContext } from '../platform/navigation/navigate';
 import { ScreenIconContext, useColors, useIsDark, useIsWide } from '../ui';
-import { features } from './features';
+import { BackgroundWork } from './BackgroundWork';
 import { Header, titleOf } from './Header';
 import { linkingFor } from './linking';
 import { Rail } from './Rail';
@@ -25,7 +25,6 @@ import { TabBar } from './TabBar';
 const Stack = createNativeStackNavigator();
 
 const SCREENS_KEPT_MOUNTED = 6;
-const PRELOAD_AFTER_MS = 300;
 
 /** A browser's history grows all day, so screens far behind are unmounted until Back nears them. */
 function Page({ children }: { children: ReactNode }) {
@@ -43,18 +42,6 @@ function Page({ children }: { children: ReactNode }) {
   );
 }
 
-/** A browser fetches the user's other screens in the background, so that they open after the network has gone. */
-function usePreloadedScreens({ screens }: ScreenMap) {
-  useEffect(() => {
-    if (Platform.OS !== 'web') return;
-    const timer = setTimeout(
-      () => void Promise.allSettled(screens.map(({ Component }) => Component.preload())),
-      PRELOAD_AFTER_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [screens]);
-}
-
 function forgetAddressAfterSignOut() {
   if (Platform.OS === 'web' && useSession.getState().ended === 'signedOut') window.history.replaceState(null, '', '/');
 }
@@ -63,7 +50,6 @@ export function Shell() {
   const me = useMe();
   const map = useMemo(() => screenMapOf(me), [me]);
   const names = useMemo(() => new Set(map.screens.map(({ name }) => name)), [map]);
-  usePreloadedScreens(map);
   useEffect(() => forgetAddressAfterSignOut, []);
   return (
     <ScreenMapContext value={map}>
@@ -114,7 +100,7 @@ function Navigation({ map }: { map: ScreenMap }) {
           {showsTabs && <TabBar current={current} />}
         </View>
       </View>
-      {trail && features.map(({ Background }, index) => Background && <Background key={index} />)}
+      {trail && <BackgroundWork />}
     </NavigationContainer>
   );
 }
