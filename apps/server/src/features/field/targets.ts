@@ -38,6 +38,7 @@ export async function reportTerritories(
     .groupBy('territory')
     .$narrowType<{ territory: string }>();
   const page = await pageBy(territories, input, ['territory'], 'asc');
+  if (page.items.length === 0) return { ...page, items: [] };
   const onPage = anyOf(
     'territory',
     page.items.map(({ territory }) => territory),
