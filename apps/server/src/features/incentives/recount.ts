@@ -3,7 +3,7 @@ import { rewardFor } from '@dms/domain/incentives';
 import { lastDateOf } from '@dms/domain/reports';
 import { sql } from 'kysely';
 import type { Command } from '../../platform/commands';
-import { total, type Db, type Row } from '../../platform/database';
+import { total, unindexed, type Db, type Row } from '../../platform/database';
 import { newId } from '../../platform/ids';
 
 type Rule = Row<'incentiveRules'>;
@@ -19,7 +19,7 @@ export function purchasesUnder(db: Db, rule: Rule, period: string) {
   const billedOn = sql`(select coalesce(sum(l.taxable), 0) from "invoiceLines" l where l."invoiceId" = invoices.id and ${counted})`;
   const notes = db
     .selectFrom('deliveryNotes as note')
-    .innerJoin('orgs', 'orgs.id', 'note.buyerOrgId')
+    .innerJoin('orgs', (join) => join.on('orgs.id', '=', unindexed('note.buyerOrgId')))
     .where('orgs.type', 'in', rule.orgTypes)
     .where('receivedAt', '>=', startOfDate(`${period}-01`))
     .where('receivedAt', '<', startOfDate(addDays(lastDateOf(period), 1)));

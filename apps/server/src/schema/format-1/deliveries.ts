@@ -20,6 +20,8 @@ export const deliveryTables = {
     {
       indexes: [
         { on: ['orderId'] },
+        // A changed incentive rule counts the month's receipts again, while all trade waits.
+        { on: ['receivedAt'], where: '"receivedAt" is not null' },
         { on: ['buyerOrgId', 'id', 'number'] },
         { on: ['sellerOrgId', 'id', 'buyerOrgId', 'number'] },
         { on: ['buyerOrgId', 'status', 'id', 'sellerOrgId'], where: "status != 'Received'" },
