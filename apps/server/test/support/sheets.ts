@@ -39,3 +39,6 @@ export function cellsOf(bytes: Uint8Array): CellObject[][] {
   const { Sheets, SheetNames } = read(bytes, { dense: true, cellNF: true });
   return Sheets[SheetNames[0]!]!['!data']!;
 }
+
+export const HEADERS = 'sku,name,unit,price,tax rate';
+export const onlyUnchanged = (unchanged: number) => ({ created: 0, changed: 0, unchanged, refused: 0 });
