@@ -51,11 +51,11 @@ export async function dispatchOrder(tx: Command, input: Dispatch): Promise<Deliv
   const order = await lockAsSeller(tx, input.id, 'sharingSeller');
   const { id: orderId, parties, sellerOrgId, buyerOrgId } = order;
   const noteId = newId();
+  const sent = await recordDispatch(tx, order, mergeLines(input.lines));
   const productOf = await findProducts(
     tx.db,
-    order.lines.map(({ productId }) => productId),
+    sent.map(({ line }) => line.productId),
   );
-  const sent = await recordDispatch(tx, order, mergeLines(input.lines));
   const chosen = chosenBatches(input.lines);
   const toShip = sent.map(({ line, pieces: qty }) => {
     const { productId } = line;
