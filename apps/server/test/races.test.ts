@@ -50,6 +50,19 @@ describe('requests that arrive together', () => {
     expect(await distributor.stockOf('soap')).toMatchObject({ onHand: 985, reserved: 30 });
   });
 
+  it('approves and dispatches an order once when two clerks try together', async () => {
+    const world = await openWorld();
+    const { distributor } = world;
+    for (let round = 1; round <= 5; round++) {
+      const order = await world.retailer.place({ soap: 2 });
+      const send = () => distributor.dispatch(order, { soap: 2 });
+      const approvals = await refusalsAmong(distributor.approve(order), distributor.approve(order));
+      expect(approvals).toEqual(['This cannot be done to an order that is approved']);
+      expect(await refusalsAmong(send(), send())).toEqual(['This cannot be done to an order that is dispatched']);
+      expect(await distributor.stockOf('soap')).toMatchObject({ onHand: 1_000 - 2 * round, reserved: 0 });
+    }
+  });
+
   it('takes one of two payments of the same balance', async () => {
     const world = await openWorld();
     const note = await world.dispatched({ soap: 5 });

@@ -73,10 +73,13 @@ export async function findParties(db: Db, { sellerOrgId, buyerOrgId }: Trade): P
 export type Locking = 'both' | 'buyer' | 'sharingSeller';
 
 /** An organisation's lock guards its stock, and its orders, accounts and documents as a buyer. */
-export async function lockParties(tx: Command, trade: Trade, which: Locking = 'both'): Promise<Parties> {
-  const { sellerOrgId, buyerOrgId } = trade;
+export async function lockTrade(tx: Command, { sellerOrgId, buyerOrgId }: Trade, which: Locking = 'both') {
   for (const id of which === 'buyer' ? [buyerOrgId] : [sellerOrgId, buyerOrgId].sort())
     await tx.db.lock('orgs', [id], { shared: which === 'sharingSeller' && id === sellerOrgId });
+}
+
+export async function lockParties(tx: Command, trade: Trade, which?: Locking): Promise<Parties> {
+  await lockTrade(tx, trade, which);
   return findParties(tx.db, trade);
 }
 

@@ -4,7 +4,7 @@ import { amountOf, billFor, piecesOf } from '@dms/domain/pricing';
 import type { Command } from '../../platform/commands';
 import { prepared, type Row } from '../../platform/database';
 import { newId } from '../../platform/ids';
-import { actsAs, allowOnly, announce, lockParties, type Locking, type Parties } from '../access';
+import { actsAs, allowOnly, announce, findParties, lockTrade, type Locking, type Parties } from '../access';
 import { changeOpenOrders } from '../receivables';
 import { notifyOfStatus } from './notices';
 
@@ -25,9 +25,9 @@ const linesOf = prepared((db, { id }: { id: string }) =>
 /** The caller must then check its own part in the order. */
 export async function lockOrder(tx: Command, id: string, which?: Locking): Promise<LockedOrder> {
   const trade = found((await headOf(tx.db, { id }))[0]);
-  // The lock goes first, so the reads that follow it see what its last holder left.
+  await lockTrade(tx, trade, which);
   const [parties, [head], lines] = await Promise.all([
-    lockParties(tx, trade, which),
+    findParties(tx.db, trade),
     headOf(tx.db, { id }),
     linesOf(tx.db, { id }),
   ]);
